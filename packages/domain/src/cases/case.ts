@@ -1,0 +1,77 @@
+import * as z from 'zod';
+import { CELL_CODES } from '../catalog/cell-types';
+import { MODES, PANELS } from '../catalog/panels';
+import { ADDITIONAL_CELL_COUNT } from '../counting/count-progress';
+import { isValidEventLog, MAX_EVENT_COUNT, MAX_EVENT_LOG_LENGTH } from '../counting/event-log';
+import { MAX_WBC_PER_MICROLITER } from '../statistics/wbc-input';
+import { storedRecordSchema, timestampSchema } from '../stored-record';
+
+/** In UTF-16 code units, as `String.length` and `TextInput.maxLength` count them. */
+export const TEXT_LIMITS = { identifier: 40, specimenSource: 60, notes: 4000 } as const;
+
+export const MAX_TARGET = MAX_EVENT_COUNT + ADDITIONAL_CELL_COUNT;
+
+export const cellCountsSchema = z.partialRecord(
+  z.enum(CELL_CODES),
+  z.int().min(0).max(MAX_EVENT_COUNT),
+);
+
+/** The fields that a draft and a saved case share. */
+export const countSchema = z.object({
+  id: z.string().min(1).max(100),
+  panel: z.enum(PANELS),
+  /** Null in a free count. */
+  target: z.int().min(1).max(MAX_TARGET).nullable(),
+  identifier: z.string().max(TEXT_LIMITS.identifier),
+  specimenSource: z.string().max(TEXT_LIMITS.specimenSource),
+  notes: z.string().max(TEXT_LIMITS.notes),
+  eventLog: z.string().max(MAX_EVENT_LOG_LENGTH).refine(isValidEventLog, 'Malformed event log'),
+  createdAt: timestampSchema,
+});
+
+export const savedCaseSchema = countSchema.extend({
+  deleted: z.literal(false),
+  status: z.literal('completed'),
+  mode: z.enum(MODES),
+  autoLabel: z.string().max(TEXT_LIMITS.identifier),
+  /** The replay of `eventLog`, stored so that lists and the server need not replay it. */
+  counts: cellCountsSchema,
+  wbc: z
+    .object({
+      perMicroliter: z.int().min(1).max(MAX_WBC_PER_MICROLITER),
+      excludesNrbc: z.boolean().nullable(),
+    })
+    .nullable(),
+  updatedAt: timestampSchema,
+  /** The time of the first save. */
+  completedAt: timestampSchema,
+  /** The time of the latest save that changed the counts of a saved case. */
+  amendedAt: timestampSchema.nullable(),
+  /** On a conflict copy, the ID of the case whose edit won. */
+  conflictOf: countSchema.shape.id.nullable(),
+});
+export type SavedCase = z.infer<typeof savedCaseSchema>;
+
+export const tombstoneSchema = savedCaseSchema
+  .pick({ id: true, createdAt: true, updatedAt: true })
+  .extend({ deleted: z.literal(true) });
+export type Tombstone = z.infer<typeof tombstoneSchema>;
+
+/** The part of a case that syncs. */
+export const caseContentSchema = z.discriminatedUnion('deleted', [
+  savedCaseSchema,
+  tombstoneSchema,
+]);
+export type CaseContent = z.infer<typeof caseContentSchema>;
+
+export const caseRecordSchema = storedRecordSchema.extend({
+  content: caseContentSchema,
+  syncState: z.enum(['local', 'pending', 'synced']),
+  /** The server revision that `content` is based on; 0 before the first upload. */
+  baseRevision: z.int().nonnegative(),
+});
+export type CaseRecord = z.infer<typeof caseRecordSchema>;
+
+export function createTombstone({ id, createdAt }: CaseContent, now: number): Tombstone {
+  return { id, createdAt, updatedAt: now, deleted: true };
+}
