@@ -1,0 +1,23 @@
+import type { CellCode } from '@cytally/domain';
+import { memo } from 'react';
+import { Image, type ImageStyle, type StyleProp } from 'react-native';
+import { CELL_IMAGES } from './cell-images';
+import { useTheme } from '@/theme';
+
+interface CellImageProps {
+  cellCode: CellCode;
+  size: number;
+  style?: StyleProp<ImageStyle>;
+}
+
+export const CellImage = memo(function CellImage({ cellCode, size, style }: CellImageProps) {
+  const { artworkOpacity } = useTheme();
+  return (
+    <Image
+      aria-hidden
+      source={CELL_IMAGES[cellCode]}
+      fadeDuration={0}
+      style={[{ width: size, height: size, opacity: artworkOpacity }, style]}
+    />
+  );
+});

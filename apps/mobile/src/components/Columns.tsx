@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing, useWideLayout } from '@/theme';
+
+interface ColumnsProps {
+  first: ReactNode;
+  second: ReactNode;
+}
+
+/** Two columns in a wide window, and one below the other in a narrow one. */
+export function Columns({ first, second }: ColumnsProps) {
+  const isWide = useWideLayout();
+  const columnStyle = [styles.stack, isWide && styles.column];
+  return (
+    <View style={isWide ? styles.row : styles.stack}>
+      <View style={columnStyle}>{first}</View>
+      <View style={columnStyle}>{second}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.lg },
+  stack: { gap: spacing.md },
+  column: { flex: 1 },
+});

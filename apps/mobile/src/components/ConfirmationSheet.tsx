@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+interface ConfirmationSheetProps {
+  isVisible: boolean;
+  title: string;
+  /** One sentence on the consequence. */
+  message: string;
+  confirmLabel: string;
+  isDestructive?: boolean;
+  isBusy?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+  children?: ReactNode;
+}
+
+export function ConfirmationSheet({
+  isVisible,
+  title,
+  message,
+  confirmLabel,
+  isDestructive,
+  isBusy,
+  onConfirm,
+  onCancel,
+  children,
+}: ConfirmationSheetProps) {
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={title}
+      onDismiss={onCancel}
+      actions={
+        <>
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            isBusy={isBusy}
+            onPress={onConfirm}
+          />
+          <Button label="Cancel" variant="outline" onPress={onCancel} />
+        </>
+      }
+    >
+      <Text color="neutral">{message}</Text>
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,73 @@
+import type { CellCode } from '@cytally/domain';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { CellImage } from './CellImage';
+import { Icon, type IconGlyph } from './Icon';
+import { Text } from './Text';
+import { createThemedStyles, radii, spacing } from '@/theme';
+
+interface EmptyStateProps {
+  title: string;
+  message: string;
+  /** Shown on the rim of the illustration, to name the state. */
+  icon: IconGlyph;
+  cellCode?: CellCode;
+  action?: ReactNode;
+}
+
+/** An empty or error state: a microscope field with a few cells, a title, a sentence, an action. */
+export function EmptyState({
+  title,
+  message,
+  icon,
+  cellCode = 'segmented_neutrophil',
+  action,
+}: EmptyStateProps) {
+  const styles = useThemedStyles();
+  return (
+    <View style={styles.container}>
+      <View style={styles.illustration}>
+        <View style={styles.field}>
+          <CellImage cellCode={cellCode} size={68} style={styles.mainCell} />
+          <CellImage cellCode="lymphocyte" size={50} style={styles.upperCell} />
+          <CellImage cellCode="eosinophil" size={46} style={styles.lowerCell} />
+        </View>
+        <View style={styles.iconBadge}>
+          <Icon glyph={icon} color="neutral" />
+        </View>
+      </View>
+      <Text role="heading" variant="heading" isCentered>
+        {title}
+      </Text>
+      <Text variant="detail" color="neutral" isCentered style={styles.message}>
+        {message}
+      </Text>
+      {action}
+    </View>
+  );
+}
+
+const useThemedStyles = createThemedStyles(({ colors }) => {
+  const circle = {
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.surface,
+  };
+  return {
+    container: {
+      flexGrow: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.sm,
+      padding: spacing.lg,
+    },
+    illustration: { marginBottom: spacing.sm },
+    field: { ...circle, width: 128, height: 128, overflow: 'hidden' },
+    mainCell: { position: 'absolute', left: 14, top: 20 },
+    upperCell: { position: 'absolute', left: 76, top: 16 },
+    lowerCell: { position: 'absolute', left: 46, top: 86 },
+    iconBadge: { ...circle, position: 'absolute', right: -6, bottom: 0, padding: 9 },
+    message: { maxWidth: 320, marginBottom: spacing.sm },
+  };
+});

@@ -1,0 +1,27 @@
+import { View } from 'react-native';
+import { Text } from './Text';
+import { createThemedStyles, spacing } from '@/theme';
+
+interface KeyCapProps {
+  label: string;
+}
+
+export function KeyCap({ label }: KeyCapProps) {
+  return (
+    <View style={useThemedStyles().cap}>
+      <Text variant="micro" isStrong isCentered color="neutral" maxFontSizeMultiplier={1}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const useThemedStyles = createThemedStyles(({ colors }) => ({
+  cap: {
+    minWidth: 18,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 1,
+    borderRadius: 5,
+    backgroundColor: colors.inset,
+  },
+}));

@@ -1,0 +1,22 @@
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { Card } from './Card';
+import { Divider } from './Divider';
+
+interface ListGroupProps {
+  children: ReactNode;
+}
+
+/** A card of rows with a divider between them. */
+export function ListGroup({ children }: ListGroupProps) {
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <Card isFlush>
+      {rows.map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}

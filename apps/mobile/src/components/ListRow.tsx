@@ -1,0 +1,75 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconGlyph } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+import { sizes, spacing, type ContentColor } from '@/theme';
+
+interface ListRowProps extends Pick<
+  TouchableProps,
+  'onPress' | 'disabled' | 'testID' | 'role' | 'aria-checked' | 'aria-label'
+> {
+  title: string;
+  subtitle?: string;
+  icon?: IconGlyph;
+  /** Replaces `icon`, such as a cell image. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  color?: ContentColor;
+  /** Defaults to true on a row with `onPress`. */
+  hasChevron?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  color,
+  hasChevron = true,
+  ...touchableProps
+}: ListRowProps) {
+  const content = (
+    <>
+      {icon ? <Icon glyph={icon} size={24} color={color} /> : leading}
+      <View style={styles.texts}>
+        <Text isStrong color={color}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="neutral">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {trailing}
+    </>
+  );
+  if (!touchableProps.onPress) {
+    return (
+      <View testID={touchableProps.testID} style={styles.row}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable style={styles.row} {...touchableProps}>
+      {content}
+      {hasChevron && <Icon glyph={ChevronRight} color="neutral" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.row,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,65 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconGlyph } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
+import { radii, spacing, useTheme, type Tone } from '@/theme';
+
+interface NoticeProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconGlyph;
+  /** Compact outline buttons. */
+  actions?: ReactNode;
+  testID?: string;
+}
+
+export const TONE_ICONS: Record<Tone, IconGlyph> = {
+  neutral: Info,
+  accent: Info,
+  success: CircleCheck,
+  warning: TriangleAlert,
+  error: CircleAlert,
+};
+
+export function Notice({ message, title, tone = 'neutral', icon, actions, testID }: NoticeProps) {
+  const { tints } = useTheme();
+  useAnnouncement(tone === 'error' ? message : null);
+  return (
+    <View testID={testID} style={[styles.notice, { backgroundColor: tints[tone] }]}>
+      <Icon glyph={icon ?? TONE_ICONS[tone]} color={tone} />
+      <View style={styles.content}>
+        {title !== undefined && (
+          <Text variant="detail" isStrong color={tone}>
+            {title}
+          </Text>
+        )}
+        <Text variant="caption" color={tone}>
+          {message}
+        </Text>
+        {actions && (
+          <Row isWrapping style={styles.actions}>
+            {actions}
+          </Row>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.control,
+  },
+  content: { flex: 1 },
+  actions: { marginTop: spacing.sm },
+});

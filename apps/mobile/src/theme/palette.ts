@@ -1,0 +1,30 @@
+/** Raw colors. Everything outside the theme uses the semantic names in `themes.ts`. */
+export const palette = {
+  white: '#FFFFFF',
+  stone: { 50: '#F7F6F3', 100: '#EFEDE8', 200: '#E4E0D9', 500: '#8A857B' },
+  slate: { 600: '#475569', 900: '#0F172A', 950: '#0B1220' },
+  charcoal: {
+    200: '#D5DADE',
+    400: '#98A2AB',
+    500: '#6B757E',
+    700: '#2B3136',
+    800: '#23282C',
+    900: '#181C1F',
+    950: '#0F1214',
+  },
+  turquoise: {
+    50: '#E8FBF9',
+    300: '#6CCFC4',
+    400: '#1CC7B5',
+    500: '#2AA89B',
+    700: '#0C6B61',
+    950: '#12302D',
+  },
+  green: { 50: '#F0FDF4', 300: '#7CC79A', 700: '#15803D', 950: '#15291D' },
+  amber: { 100: '#FEF3C7', 300: '#E0B565', 800: '#92400E', 950: '#33290F' },
+  red: { 50: '#FEF2F2', 300: '#F0948C', 700: '#B91C1C', 950: '#3A1B1A' },
+  violet: { 300: '#A98AD6', 600: '#7C4DB3' },
+  rose: { 300: '#D9849A', 600: '#C2415D' },
+  blue: { 300: '#86A3DB', 600: '#4A6FB5' },
+  black: '#000000',
+} as const;
