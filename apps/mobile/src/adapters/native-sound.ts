@@ -1,0 +1,5 @@
+import type { SoundService } from '@/services/sound-service';
+
+export function createNativeSound(): SoundService {
+  return { playSound() {} };
+}

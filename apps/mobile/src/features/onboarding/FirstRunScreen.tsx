@@ -1,0 +1,70 @@
+import type { CellCode } from '@cytally/domain';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PROFESSIONAL_USE_DISCLAIMER } from './disclaimer';
+import { Button, CellImage, ListGroup, Row, Screen, Text, ToggleRow } from '@/components';
+import { useStores } from '@/stores/store-hooks';
+import { spacing } from '@/theme';
+
+const HERO_CELLS: readonly { cellCode: CellCode; size: number }[] = [
+  { cellCode: 'basophil', size: 44 },
+  { cellCode: 'eosinophil', size: 62 },
+  { cellCode: 'segmented_neutrophil', size: 96 },
+  { cellCode: 'monocyte', size: 62 },
+  { cellCode: 'lymphocyte', size: 44 },
+];
+
+export function FirstRunScreen() {
+  const { settings, environment } = useStores();
+  const [isAccepted, setIsAccepted] = useState(false);
+  const acceptDisclaimer = () =>
+    settings.updateSettings({ disclaimerAcceptedAt: environment.getNow() });
+
+  return (
+    <Screen
+      header={null}
+      footer={
+        <Button
+          testID="continue-offline"
+          label="Continue offline"
+          disabled={!isAccepted}
+          onPress={acceptDisclaimer}
+        />
+      }
+    >
+      <View style={styles.hero}>
+        <Row gap="xs">
+          {HERO_CELLS.map((cell) => (
+            <CellImage key={cell.cellCode} {...cell} />
+          ))}
+        </Row>
+        <Text role="heading" variant="display">
+          Cytally
+        </Text>
+        <Text color="neutral" isCentered>
+          Count blood and marrow differentials without leaving the eyepiece.
+        </Text>
+      </View>
+      <ListGroup>
+        <View style={styles.disclaimer}>
+          <Text isStrong>For professional use</Text>
+          <Text variant="caption" color="neutral">
+            {PROFESSIONAL_USE_DISCLAIMER}
+          </Text>
+        </View>
+        <ToggleRow
+          testID="accept-disclaimer"
+          control="checkbox"
+          title="I understand and agree"
+          isOn={isAccepted}
+          onToggle={setIsAccepted}
+        />
+      </ListGroup>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  disclaimer: { gap: spacing.xs, padding: spacing.lg },
+});

@@ -1,0 +1,29 @@
+import { isVisibleTo, type Draft } from '@cytally/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { Fragment, useMemo, type ReactNode } from 'react';
+import { NotFoundScreen } from '@/components';
+import { useStores, useUser } from '@/stores/store-hooks';
+
+interface DraftRouteProps {
+  children: (initialDraft: Draft) => ReactNode;
+}
+
+/**
+ * Resolves the route's `draftId` once. The screen does not re-render on each autosave, and it
+ * stays intact while it animates away after its draft has been saved or discarded.
+ */
+export function DraftRoute({ children }: DraftRouteProps) {
+  const { draftId } = useLocalSearchParams<{ draftId: string }>();
+  const { drafts } = useStores();
+  const userId = useUser()?.id ?? null;
+  const draft = useMemo(() => drafts.getDraft(draftId), [drafts, draftId]);
+
+  if (draft && isVisibleTo(draft, userId))
+    return <Fragment key={draftId}>{children(draft)}</Fragment>;
+  return (
+    <NotFoundScreen
+      title="This count is no longer open"
+      message="It has been saved as a case or discarded."
+    />
+  );
+}

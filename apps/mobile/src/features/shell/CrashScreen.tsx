@@ -1,0 +1,26 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect } from 'react';
+import { useColorScheme } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Button, EmptyState } from '@/components';
+import { resolveTheme, ThemeContext } from '@/theme';
+
+/** Renders outside the providers, so it follows the system theme and uses no store. */
+export function CrashScreen({ retry }: ErrorBoundaryProps) {
+  const theme = resolveTheme('system', useColorScheme() === 'dark');
+  useEffect(() => SplashScreen.hide(), []);
+  return (
+    <ThemeContext value={theme}>
+      <SafeAreaView style={{ flex: 1, backgroundColor: theme.colors.background }}>
+        <EmptyState
+          icon={TriangleAlert}
+          title="Cytally could not continue"
+          message="Your saved cases and counts in progress are still on this device."
+          action={<Button label="Try again" onPress={retry} />}
+        />
+      </SafeAreaView>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,26 @@
+import { createContext, useContext } from 'react';
+import type { DatePicker } from './date-picker';
+import type { HapticsService } from './haptics-service';
+import type { KeyValueStorage } from './key-value-storage';
+import type { NetworkService } from './network-service';
+import type { SoundService } from './sound-service';
+
+/** The services that depend on the device: native on a phone, and browser ones in the preview. */
+export interface DeviceServices {
+  storage: KeyValueStorage;
+  haptics: HapticsService;
+  sound: SoundService;
+  network: NetworkService;
+  DatePicker: DatePicker;
+}
+
+/** Everything that an entry point hands to the app. */
+export type Services = DeviceServices;
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('useServices requires a ServicesContext ancestor');
+  return services;
+}

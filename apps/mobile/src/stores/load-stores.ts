@@ -1,0 +1,28 @@
+import { loadAccountStore } from './account-store';
+import { loadAutoLabelStore } from './auto-label-store';
+import { createCaseActions, type Environment } from './case-actions';
+import { createCaseStore, getCaseKey } from './case-store';
+import { loadDraftStore } from './draft-store';
+import { createRecordStorage } from './record-storage';
+import { loadSettingsStore } from './settings-store';
+import type { KeyValueStorage } from '@/services/key-value-storage';
+
+export type Stores = Awaited<ReturnType<typeof loadStores>>;
+
+/** Loads what Home needs. `cases.loadAllCases` loads the other cases. */
+export async function loadStores(keyValueStorage: KeyValueStorage, environment: Environment) {
+  const storage = createRecordStorage(keyValueStorage);
+  const [storageKeys, settings, account, autoLabels] = await Promise.all([
+    storage.listKeys(),
+    loadSettingsStore(storage),
+    loadAccountStore(storage),
+    loadAutoLabelStore(storage),
+  ]);
+  const drafts = await loadDraftStore(storage, storageKeys);
+  const cases = createCaseStore(storage, account);
+  await cases.loadRecentCases(storageKeys, drafts.getState().drafts.map(getCaseKey));
+
+  const caseActions = createCaseActions({ environment, account, cases, drafts, autoLabels });
+  caseActions.removeSavedDrafts();
+  return { environment, storage, settings, account, drafts, cases, caseActions };
+}

@@ -1,0 +1,39 @@
+import { isVisibleTo, type Draft, type Settings } from '@cytally/domain';
+import { createContext, useContext } from 'react';
+import { useStore } from 'zustand';
+import type { User } from './account-store';
+import type { CaseEntry, CaseState } from './case-store';
+import type { Stores } from './load-stores';
+
+export const StoresContext = createContext<Stores | null>(null);
+
+export function useStores(): Stores {
+  const stores = useContext(StoresContext);
+  if (!stores) throw new Error('useStores requires a StoresContext ancestor');
+  return stores;
+}
+
+export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {
+  return useStore(useStores().settings, (settings) => settings[name]);
+}
+
+export function useUser(): User | null {
+  return useStore(useStores().account, (state) => state.user);
+}
+
+export function useCases<Slice>(selectSlice: (state: CaseState) => Slice): Slice {
+  return useStore(useStores().cases, selectSlice);
+}
+
+/** Undefined when the case is deleted, unknown, another user's or not yet loaded. */
+export function useCaseEntry(caseId: string): CaseEntry | undefined {
+  return useCases((state) => state.entries.find((entry) => entry.savedCase.id === caseId));
+}
+
+/** Re-renders on every change of the draft, so the Counter does not use it. */
+export function useDraft(draftId: string): Draft | undefined {
+  const userId = useUser()?.id ?? null;
+  return useStore(useStores().drafts, (state) =>
+    state.drafts.find((draft) => draft.id === draftId && isVisibleTo(draft, userId)),
+  );
+}

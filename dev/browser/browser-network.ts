@@ -1,0 +1,12 @@
+import type { NetworkService } from '@/services/network-service';
+
+export const browserNetwork: NetworkService = {
+  subscribe(listener) {
+    const notifyListener = () => listener(navigator.onLine);
+    const controller = new AbortController();
+    window.addEventListener('online', notifyListener, { signal: controller.signal });
+    window.addEventListener('offline', notifyListener, { signal: controller.signal });
+    notifyListener();
+    return () => controller.abort();
+  },
+};

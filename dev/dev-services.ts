@@ -1,0 +1,15 @@
+import type { DeviceServices, Services } from '@/services/services';
+import { Platform } from 'react-native';
+
+// Dynamic imports: a native adapter throws when it is evaluated in a browser.
+async function loadDeviceServices(): Promise<DeviceServices> {
+  if (Platform.OS === 'web')
+    return (await import('./browser/browser-services')).createBrowserServices();
+  return (await import('@/adapters/native-services')).createNativeServices();
+}
+
+export async function loadDevServices(): Promise<Services> {
+  return {
+    ...(await loadDeviceServices()),
+  };
+}

@@ -1,0 +1,18 @@
+import { ApplicationRoot } from '@/ApplicationRoot';
+import { registerRootComponent } from 'expo';
+import { Suspense, use } from 'react';
+import { loadDevServices } from './dev-services';
+
+const servicesPromise = loadDevServices();
+
+function DevApplication() {
+  return <ApplicationRoot services={use(servicesPromise)} />;
+}
+
+registerRootComponent(function CytallyDev() {
+  return (
+    <Suspense>
+      <DevApplication />
+    </Suspense>
+  );
+});

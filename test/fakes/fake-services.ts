@@ -1,0 +1,12 @@
+import { createFakeNetwork } from './fake-network';
+import { createMemoryStorage } from './memory-storage';
+
+export function createFakeServices() {
+  return {
+    storage: createMemoryStorage(),
+    haptics: { playPattern: jest.fn() },
+    sound: { playSound: jest.fn() },
+    network: createFakeNetwork(),
+    DatePicker: jest.fn(() => null),
+  };
+}
