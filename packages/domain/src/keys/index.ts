@@ -1,0 +1,2 @@
+export * from './key-map';
+export * from './key-names';
