@@ -7,6 +7,8 @@ export * from './catalog/panels';
 export * from './counting/count-progress';
 export * from './counting/event-log';
 export * from './counting/tally';
+export * from './credits';
+export * from './insights';
 export * from './keys';
 export * from './normalize-text';
 export * from './settings/settings';

@@ -1,0 +1,4 @@
+export * from './balance';
+export * from './callables';
+export * from './ledger';
+export * from './packs';

@@ -1,0 +1,3 @@
+export * from './callables';
+export * from './insight';
+export * from './insight-input';
