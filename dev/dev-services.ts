@@ -3,8 +3,10 @@ import { Platform } from 'react-native';
 
 // Dynamic imports: a native adapter throws when it is evaluated in a browser.
 async function loadDeviceServices(): Promise<DeviceServices> {
-  if (Platform.OS === 'web')
+  if (Platform.OS === 'web') {
+    await (await import('./browser/system-font')).installSystemFont();
     return (await import('./browser/browser-services')).createBrowserServices();
+  }
   return (await import('@/adapters/native-services')).createNativeServices();
 }
 

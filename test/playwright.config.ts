@@ -1,0 +1,49 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from '../dev/scripts/prerequisites';
+import { PREVIEW_URL } from '../dev/scripts/preview-address';
+
+const CHROMIUM_ARGUMENTS = [
+  '--disable-gpu',
+  '--disable-quic',
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+  // Only loopback resolves, so no test can depend on or reach another host.
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+];
+
+export default defineConfig({
+  outputDir: 'test-results',
+  reporter: [['list'], ['./benchmark-table/reporter.ts']],
+  forbidOnly: true,
+  fullyParallel: true,
+  workers: 1,
+  // Timeouts only catch a hang; the benchmarks measure speed.
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  use: {
+    baseURL: PREVIEW_URL,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
+  },
+  webServer: {
+    command: 'npm run serve:preview',
+    cwd: '..',
+    url: PREVIEW_URL,
+    reuseExistingServer: true,
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e' },
+    {
+      name: 'screenshots',
+      testMatch: 'screenshots/capture.spec.ts',
+      use: { deviceScaleFactor: Number(process.env.PIXEL_RATIO ?? 1) },
+    },
+    { name: 'bench', testDir: 'bench', testMatch: '*.ts', timeout: 600_000 },
+  ],
+});

@@ -1,0 +1,26 @@
+import { readdirSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import type { Page } from '@playwright/test';
+import type { OpenAppOptions } from '../browser';
+
+/** One state of one screen. Each file in `scenarios/` exports `scenarios: Scenario[]`. */
+export interface Scenario extends OpenAppOptions {
+  /** In kebab-case; the output directory is `screenshots/<file name>-<name>/`. */
+  name: string;
+  /** Runs before the app starts: for routes, permissions and the clock. */
+  beforeOpen?: (page: Page) => Promise<unknown>;
+  /** Brings the open app into the state, and waits until it is shown. */
+  prepare?: (page: Page) => Promise<unknown>;
+}
+
+const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
+
+export function loadScenarios(): Scenario[] {
+  const loadModule = createRequire(__filename);
+  return readdirSync(SCENARIO_DIRECTORY).flatMap((fileName) => {
+    const scenarios: Scenario[] = loadModule(path.join(SCENARIO_DIRECTORY, fileName)).scenarios;
+    const area = path.parse(fileName).name;
+    return scenarios.map((scenario) => ({ ...scenario, name: `${area}-${scenario.name}` }));
+  });
+}
