@@ -21,3 +21,4 @@ export * from './statistics/thresholds';
 export * from './statistics/totals';
 export * from './statistics/wbc-input';
 export * from './stored-record';
+export * from './sync';

@@ -1,10 +1,10 @@
 import {
   completeDraft,
   createDraft,
+  createEditedRecord,
   createTombstone,
   createWorkingCopy,
   isDraftUnchanged,
-  SCHEMA_VERSION,
   type CaseRecord,
   type CountSetup,
   type Draft,
@@ -13,6 +13,7 @@ import type { AccountStore } from './account-store';
 import type { AutoLabelStore } from './auto-label-store';
 import type { CaseEntry, CaseStore } from './case-store';
 import type { DraftStore } from './draft-store';
+import type { OverwrittenVersionStore } from './overwritten-version-store';
 
 export interface Environment {
   getNow(): number;
@@ -25,17 +26,7 @@ interface CaseActionDependencies {
   cases: CaseStore;
   drafts: DraftStore;
   autoLabels: AutoLabelStore;
-}
-
-/**
- * While the stored case is still the version that the working copy was opened from, its current
- * revision applies: an upload may have finished since. Otherwise a pull has changed the case, and
- * the older revision makes sync treat the save as a concurrent edit.
- */
-function getBaseRevision(draft: Draft, record: CaseRecord | undefined): number {
-  if (!draft.base) return 0;
-  const isSameVersion = record?.content.updatedAt === draft.base.savedCase.updatedAt;
-  return isSameVersion ? record.baseRevision : draft.base.revision;
+  overwrittenVersions: OverwrittenVersionStore;
 }
 
 /** The operations that move a count between drafts and saved cases. */
@@ -45,6 +36,7 @@ export function createCaseActions({
   cases,
   drafts,
   autoLabels,
+  overwrittenVersions,
 }: CaseActionDependencies) {
   /** Returns the ID of the new draft. */
   function startCount(setup: CountSetup): string {
@@ -76,15 +68,15 @@ export function createCaseActions({
         now,
         entries.map((entry) => entry.savedCase.autoLabel),
       );
-    const ownerId = record ? record.ownerId : account.getUserId();
+    // The base is the version that the working copy was opened from, not the stored one: if a pull
+    // has changed the case since, sync treats this save as a concurrent edit.
+    const base = {
+      ownerId: record ? record.ownerId : account.getUserId(),
+      baseRevision: draft.base?.revision ?? 0,
+      editIds: draft.base?.editIds ?? [],
+    };
     const caseWrite = cases.putRecords([
-      {
-        schemaVersion: SCHEMA_VERSION,
-        ownerId,
-        content: completeDraft(draft, { now, autoLabel }),
-        syncState: ownerId === null ? 'local' : 'pending',
-        baseRevision: getBaseRevision(draft, record),
-      },
+      createEditedRecord(base, completeDraft(draft, { now, autoLabel }), environment.createId()),
     ]);
     return drafts.removeDraft(draft.id, caseWrite);
   }
@@ -94,9 +86,10 @@ export function createCaseActions({
     const tombstone = createTombstone(record.content, environment.getNow());
     await Promise.all([
       drafts.removeDraft(record.content.id),
+      overwrittenVersions.removeVersions(({ savedCase }) => savedCase.id === record.content.id),
       record.ownerId === null
         ? cases.removeRecords([record])
-        : cases.putRecords([{ ...record, content: tombstone, syncState: 'pending' }]),
+        : cases.putRecords([createEditedRecord(record, tombstone, environment.createId())]),
     ]);
   }
 
@@ -105,7 +98,11 @@ export function createCaseActions({
     for (const draft of drafts.getState().drafts) {
       const record = cases.getState().records.get(draft.id);
       if (!record || record.content.deleted) continue;
-      const base = { revision: record.baseRevision, savedCase: record.content };
+      const base = {
+        revision: record.baseRevision,
+        editIds: record.editIds,
+        savedCase: record.content,
+      };
       if (!draft.base || isDraftUnchanged({ ...draft, base })) void drafts.removeDraft(draft.id);
     }
   }

@@ -3,6 +3,7 @@ import { loadAutoLabelStore } from './auto-label-store';
 import { createCaseActions, type Environment } from './case-actions';
 import { createCaseStore, getCaseKey } from './case-store';
 import { loadDraftStore } from './draft-store';
+import { loadOverwrittenVersionStore } from './overwritten-version-store';
 import { createRecordStorage } from './record-storage';
 import { loadSettingsStore } from './settings-store';
 import type { KeyValueStorage } from '@/services/key-value-storage';
@@ -18,11 +19,30 @@ export async function loadStores(keyValueStorage: KeyValueStorage, environment: 
     loadAccountStore(storage),
     loadAutoLabelStore(storage),
   ]);
-  const drafts = await loadDraftStore(storage, storageKeys);
+  const [drafts, overwrittenVersions] = await Promise.all([
+    loadDraftStore(storage, storageKeys),
+    loadOverwrittenVersionStore(storage, storageKeys),
+  ]);
   const cases = createCaseStore(storage, account);
   await cases.loadRecentCases(storageKeys, drafts.getState().drafts.map(getCaseKey));
 
-  const caseActions = createCaseActions({ environment, account, cases, drafts, autoLabels });
+  const caseActions = createCaseActions({
+    environment,
+    account,
+    cases,
+    drafts,
+    autoLabels,
+    overwrittenVersions,
+  });
   caseActions.removeSavedDrafts();
-  return { environment, storage, settings, account, drafts, cases, caseActions };
+  return {
+    environment,
+    storage,
+    settings,
+    account,
+    drafts,
+    cases,
+    overwrittenVersions,
+    caseActions,
+  };
 }

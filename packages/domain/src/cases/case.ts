@@ -64,11 +64,20 @@ export const caseContentSchema = z.discriminatedUnion('deleted', [
 ]);
 export type CaseContent = z.infer<typeof caseContentSchema>;
 
+export const MAX_EDIT_ID_COUNT = 50;
+
+/**
+ * Each save or deletion has a random edit ID. A version lists its own ID last, after those of the
+ * latest versions that it supersedes, so that sync can recognize a write that it already made.
+ */
+export const editIdsSchema = z.array(countSchema.shape.id).min(1).max(MAX_EDIT_ID_COUNT);
+
 export const caseRecordSchema = storedRecordSchema.extend({
   content: caseContentSchema,
   syncState: z.enum(['local', 'pending', 'synced']),
   /** The server revision that `content` is based on; 0 before the first upload. */
   baseRevision: z.int().nonnegative(),
+  editIds: editIdsSchema,
 });
 export type CaseRecord = z.infer<typeof caseRecordSchema>;
 

@@ -5,7 +5,13 @@ import type { WbcMeasurement } from '../statistics/concentrations';
 import { areCountsEqual } from '../statistics/totals';
 import { formatWbc, MAX_WBC_TEXT_LENGTH, parseWbcInput } from '../statistics/wbc-input';
 import { SCHEMA_VERSION, storedRecordSchema } from '../stored-record';
-import { countSchema, savedCaseSchema, type CaseRecord, type SavedCase } from './case';
+import {
+  countSchema,
+  editIdsSchema,
+  savedCaseSchema,
+  type CaseRecord,
+  type SavedCase,
+} from './case';
 
 /** An unsaved count, or the working copy of a saved case. Drafts never sync. */
 export const draftSchema = storedRecordSchema.extend({
@@ -21,6 +27,7 @@ export const draftSchema = storedRecordSchema.extend({
   base: z
     .object({
       revision: z.int().nonnegative(),
+      editIds: editIdsSchema,
       savedCase: savedCaseSchema.omit({ eventLog: true }),
     })
     .nullable(),
@@ -56,7 +63,7 @@ export function createDraft(
 
 export function createWorkingCopy(
   savedCase: SavedCase,
-  { ownerId, baseRevision }: Pick<CaseRecord, 'ownerId' | 'baseRevision'>,
+  { ownerId, baseRevision, editIds }: Pick<CaseRecord, 'ownerId' | 'baseRevision' | 'editIds'>,
 ): Draft {
   const { eventLog, ...baseCase } = savedCase;
   const { id, createdAt, notes, wbc } = savedCase;
@@ -68,7 +75,7 @@ export function createWorkingCopy(
     wbcText: wbc ? formatWbc(wbc.perMicroliter) : '',
     isWbcConfirmed: wbc !== null,
     wbcExcludesNrbc: wbc?.excludesNrbc ?? null,
-    base: { revision: baseRevision, savedCase: baseCase },
+    base: { revision: baseRevision, editIds, savedCase: baseCase },
   };
 }
 
