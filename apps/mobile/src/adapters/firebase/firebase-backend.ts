@@ -1,0 +1,9 @@
+import { createFirebaseAuth } from './firebase-auth';
+import type { FirebaseClient } from './firebase-client';
+import type { Backend } from '@/services/backend';
+
+export function createFirebaseBackend(client: FirebaseClient): Backend {
+  return {
+    auth: createFirebaseAuth(client),
+  };
+}

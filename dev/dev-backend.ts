@@ -1,0 +1,21 @@
+import { createFirebaseBackend } from '@/adapters/firebase/firebase-backend';
+import type { Backend } from '@/services/backend';
+import Constants from 'expo-constants';
+import { browserLocalPersistence } from 'firebase/auth';
+import { Platform } from 'react-native';
+import { LOOPBACK_HOST } from './backend/addresses';
+import { createEmulatorClient } from './backend/emulator-client';
+
+/** The emulators run on the host that served the bundle. */
+async function loadClientOptions() {
+  if (Platform.OS === 'web') {
+    return { host: window.location.hostname, persistence: browserLocalPersistence };
+  }
+  const { nativePersistence } = await import('@/adapters/firebase/native-persistence');
+  const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? LOOPBACK_HOST;
+  return { host, persistence: nativePersistence };
+}
+
+export async function loadDevBackend(): Promise<Backend> {
+  return createFirebaseBackend(createEmulatorClient(await loadClientOptions()));
+}

@@ -1,0 +1,21 @@
+import type { Auth } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
+
+export interface MailMessage {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+}
+
+/** What an entry point hands to the handlers. Settings are getters: they exist only at run time. */
+export interface Dependencies {
+  firestore: Firestore;
+  auth: Auth;
+  /** Milliseconds since the Unix epoch. */
+  getNow(): number;
+  getHmacKey(): string;
+  /** The address of the static page that opens the app from the sign-in e-mail. */
+  getSignInPageUrl(): string;
+  sendMail(message: MailMessage): Promise<unknown>;
+}

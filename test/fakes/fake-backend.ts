@@ -1,0 +1,7 @@
+import { createFakeAuth } from './fake-auth';
+
+export function createFakeBackend() {
+  return {
+    auth: createFakeAuth(),
+  };
+}
