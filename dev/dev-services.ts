@@ -1,5 +1,6 @@
 import type { DeviceServices, Services } from '@/services/services';
 import { Platform } from 'react-native';
+import { loadDevBackend } from './dev-backend';
 
 // Dynamic imports: a native adapter throws when it is evaluated in a browser.
 async function loadDeviceServices(): Promise<DeviceServices> {
@@ -13,5 +14,6 @@ async function loadDeviceServices(): Promise<DeviceServices> {
 export async function loadDevServices(): Promise<Services> {
   return {
     ...(await loadDeviceServices()),
+    backend: await loadDevBackend(),
   };
 }

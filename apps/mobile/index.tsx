@@ -1,10 +1,12 @@
 import { registerRootComponent } from 'expo';
+import { createConfiguredBackend } from '@/adapters/firebase/configured-backend';
 import { createNativeServices } from '@/adapters/native-services';
 import { ApplicationRoot } from '@/ApplicationRoot';
 import type { Services } from '@/services/services';
 
 const services: Services = {
   ...createNativeServices(),
+  backend: createConfiguredBackend(),
 };
 
 registerRootComponent(function Cytally() {

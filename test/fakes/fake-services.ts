@@ -1,3 +1,4 @@
+import { createFakeBackend } from './fake-backend';
 import { createFakeNetwork } from './fake-network';
 import { createMemoryStorage } from './memory-storage';
 
@@ -7,6 +8,7 @@ export function createFakeServices() {
     haptics: { playPattern: jest.fn() },
     sound: { playSound: jest.fn() },
     network: createFakeNetwork(),
+    backend: createFakeBackend(),
     DatePicker: jest.fn(() => null),
   };
 }

@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+import type { Backend } from './backend';
 import type { DatePicker } from './date-picker';
 import type { HapticsService } from './haptics-service';
 import type { KeyValueStorage } from './key-value-storage';
@@ -15,7 +16,10 @@ export interface DeviceServices {
 }
 
 /** Everything that an entry point hands to the app. */
-export type Services = DeviceServices;
+export interface Services extends DeviceServices {
+  /** Null when no Firebase project is configured. */
+  backend: Backend | null;
+}
 
 export const ServicesContext = createContext<Services | null>(null);
 

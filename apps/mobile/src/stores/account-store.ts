@@ -2,15 +2,11 @@ import { SCHEMA_VERSION, storedRecordSchema } from '@cytally/domain';
 import * as z from 'zod';
 import { createStore } from 'zustand';
 import type { RecordStorage } from './record-storage';
+import type { User } from '@/services/auth-service';
 
 const ACCOUNT_KEY = 'account';
 
 const accountRecordSchema = storedRecordSchema.extend({ ownerId: z.string(), email: z.string() });
-
-export interface User {
-  id: string;
-  email: string;
-}
 
 export interface AccountState {
   user: User | null;

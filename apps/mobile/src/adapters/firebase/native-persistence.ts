@@ -3,7 +3,7 @@ import { getReactNativePersistence, type Persistence } from 'firebase/auth';
 
 // The React Native build exports this function, but the package's shared typings omit it.
 declare module 'firebase/auth' {
-  export function getReactNativePersistence(storage: ReactNativeAsyncStorage): Persistence;
+  export function getReactNativePersistence(storage: typeof AsyncStorage): Persistence;
 }
 
 export const nativePersistence: Persistence = getReactNativePersistence(AsyncStorage);

@@ -6,6 +6,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { AccountQueryProvider } from './AccountQueryProvider';
 import { RootStack } from './RootStack';
 import { ThemeRoot } from './ThemeRoot';
 import { ToastProvider } from '@/components';
@@ -52,11 +53,13 @@ export function RootLayout() {
     <GestureHandlerRootView style={styles.root}>
       <KeyboardProvider>
         <StoresContext value={stores}>
-          <ThemeRoot>
-            <ToastProvider>
-              <RootStack />
-            </ToastProvider>
-          </ThemeRoot>
+          <AccountQueryProvider>
+            <ThemeRoot>
+              <ToastProvider>
+                <RootStack />
+              </ToastProvider>
+            </ThemeRoot>
+          </AccountQueryProvider>
         </StoresContext>
       </KeyboardProvider>
     </GestureHandlerRootView>
