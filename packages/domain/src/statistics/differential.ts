@@ -9,6 +9,7 @@ import {
   type Panel,
 } from '../catalog/panels';
 import {
+  getCellsPerMicroliter,
   getConcentration,
   needsNrbcAnswer,
   needsNrbcCorrection,
@@ -17,7 +18,14 @@ import {
 import { getInterval, type Interval } from './interval';
 import { getPercent } from './rounding';
 import { getThresholdNotices, type ThresholdNotice } from './thresholds';
-import { getGroupCount, getIcshMeRatio, getMeRatio, getTotal } from './totals';
+import {
+  getGroupCount,
+  getIcshMeRatio,
+  getMeRatio,
+  getTotal,
+  NEUTROPHIL_CELLS,
+  sumCounts,
+} from './totals';
 
 export interface Proportion {
   count: number;
@@ -44,10 +52,11 @@ export interface MarrowValues {
   megakaryocyteCount: number;
 }
 
-/** In ×10⁹/L. */
 export interface Concentrations {
+  /** In ×10⁹/L. */
   anc: number | null;
-  /** Null unless the analyzer's WBC included counted NRBC. */
+  ancPerMicroliter: number | null;
+  /** In ×10⁹/L. Null unless the analyzer's WBC included counted NRBC. */
   correctedWbc: number | null;
 }
 
@@ -58,10 +67,14 @@ export interface Differential {
   total: number;
   /** The panel's cells that are in the total, in report order. */
   rows: DifferentialRow[];
+  /** Segmented and band neutrophils together. */
+  neutrophilPercent: number | null;
   /** Blood: the NRBC tile, per 100 WBC. Marrow: the erythroid series, per 100 cells. */
   nrbc: { count: number; rate: number | null; unit: string };
   /** Null in blood mode. */
   marrow: MarrowValues | null;
+  /** The analyzer's WBC as entered. Always null in marrow mode. */
+  wbc: WbcMeasurement | null;
   /** Null without a WBC, and while it is unknown whether the WBC includes the counted NRBC. */
   concentrations: Concentrations | null;
   thresholdNotices: ThresholdNotice[];
@@ -99,7 +112,8 @@ export function getDifferential({ panel, counts, wbc }: DifferentialInput): Diff
   const mode = getPanelMode(panel);
   const total = getTotal(counts);
   const cellCodes = PANEL_CELLS[panel].filter((cellCode) => CELL_TYPES[cellCode].countsInTotal);
-  const usableWbc = mode === 'blood' && wbc && !needsNrbcAnswer(counts, wbc) ? wbc : null;
+  const bloodWbc = mode === 'blood' && wbc ? wbc : null;
+  const usableWbc = bloodWbc && !needsNrbcAnswer(counts, bloodWbc) ? bloodWbc : null;
   const nrbcCount = mode === 'blood' ? (counts.nrbc ?? 0) : getGroupCount(counts, 'erythroid');
   const rows = cellCodes.map((cellCode) => ({
     cellCode,
@@ -112,10 +126,13 @@ export function getDifferential({ panel, counts, wbc }: DifferentialInput): Diff
     panel,
     total,
     rows,
+    neutrophilPercent: getPercent(sumCounts(counts, NEUTROPHIL_CELLS), total),
     nrbc: { count: nrbcCount, rate: getPercent(nrbcCount, total), unit: NRBC_UNITS[mode] },
     marrow: mode === 'marrow' ? getMarrowValues(counts, rows) : null,
+    wbc: bloodWbc,
     concentrations: usableWbc && {
-      anc: getConcentration(counts, ['segmented_neutrophil', 'band'], usableWbc),
+      anc: getConcentration(counts, NEUTROPHIL_CELLS, usableWbc),
+      ancPerMicroliter: getCellsPerMicroliter(counts, NEUTROPHIL_CELLS, usableWbc),
       correctedWbc: needsNrbcCorrection(counts, usableWbc)
         ? getConcentration(counts, cellCodes, usableWbc)
         : null,

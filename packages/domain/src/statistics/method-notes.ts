@@ -10,6 +10,7 @@ export const METHOD_NOTES = {
   meRatio:
     'M:E = blast through segmented neutrophil ÷ erythroid series. Blasts are counted as myeloid without their lineage being known.',
   icshMeRatio: 'The ICSH 2008 ratio adds eosinophils, basophils and monocytes to the myeloid side.',
+  seriesShare: 'A stage’s share of its series = its count ÷ the series subtotal × 100.',
   concentration:
     'Absolute count = WBC × count ÷ total. The ANC adds segmented and band neutrophils.',
   correctedWbc:

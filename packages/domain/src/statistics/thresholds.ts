@@ -40,14 +40,26 @@ export function getThresholdNotices(mode: Mode, counts: CellCounts): ThresholdNo
   });
 }
 
+/** Such as "5%, 10% and 20%". */
+function formatThresholdList(thresholds: readonly number[]): string {
+  return thresholds
+    .map((threshold) => `${threshold}%`)
+    .join(', ')
+    .replace(/, (?=[^,]*$)/, ' and ');
+}
+
+/** One sentence a cell type, such as "Plasma cells: 10% and 60%." */
+export function formatThresholds(mode: Mode): string {
+  return THRESHOLD_CELLS.map(
+    (cellCode) => `${PLURAL_LABELS[cellCode]}: ${formatThresholdList(THRESHOLDS[mode][cellCode])}.`,
+  ).join(' ');
+}
+
 export function formatThresholdNotice(notice: ThresholdNotice): string {
-  const percents = notice.thresholds.map((threshold) => `${threshold}%`);
-  const thresholdText =
-    percents.length === 1
-      ? `${percents[0]} threshold`
-      : `${percents.slice(0, -1).join(', ')} and ${percents.at(-1)} thresholds`;
+  const noun = notice.thresholds.length === 1 ? 'threshold' : 'thresholds';
   return (
     `${PLURAL_LABELS[notice.cellCode]} ${formatPercent(notice.percent)} ` +
-    `(95% CI ${formatInterval(notice.interval)}). The interval includes the ${thresholdText}.`
+    `(95% CI ${formatInterval(notice.interval)}). ` +
+    `The interval includes the ${formatThresholdList(notice.thresholds)} ${noun}.`
   );
 }

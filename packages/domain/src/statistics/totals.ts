@@ -4,6 +4,9 @@ import { divideHalfUp } from './rounding';
 
 const CELLS_IN_TOTAL = CELL_CODES.filter((cellCode) => CELL_TYPES[cellCode].countsInTotal);
 
+/** The cells of the ANC. */
+export const NEUTROPHIL_CELLS: readonly CellCode[] = ['segmented_neutrophil', 'band'];
+
 const ICSH_MYELOID_CELLS: readonly CellCode[] = [
   ...MARROW_GROUP_CELLS.myeloid,
   'eosinophil',

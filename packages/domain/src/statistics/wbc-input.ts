@@ -34,6 +34,16 @@ export function parseWbcInput(input: string): WbcInput {
   return { type: 'valid', perMicroliter, needsConfirmation };
 }
 
+/** True for text such as "0." that is invalid only because the user has not finished typing it. */
+export function isIncompleteWbcInput(input: string): boolean {
+  return /^0?([.,]0{0,2})?$/.test(input.trim());
+}
+
+/** Such as "4,500 per µL". */
+export function formatPerMicroliter(perMicroliter: number): string {
+  return `${formatInteger(perMicroliter)} per µL`;
+}
+
 /** The value in ×10⁹/L as entered. `parseWbcInput` accepts the result for any value it returned. */
 export function formatWbc(perMicroliter: number): string {
   return String(perMicroliter / 1000);

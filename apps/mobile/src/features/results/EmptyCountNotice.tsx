@@ -1,0 +1,5 @@
+import { Notice } from '@/components';
+
+export function EmptyCountNotice() {
+  return <Notice tone="warning" message="Count at least one cell before saving this case." />;
+}

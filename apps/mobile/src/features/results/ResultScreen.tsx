@@ -1,0 +1,154 @@
+import { getDifferential, getRaisedTarget, type Draft } from '@cytally/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import Share from 'lucide-react-native/icons/share';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { EditableResultTable } from './EditableResultTable';
+import { EmptyCountNotice } from './EmptyCountNotice';
+import { CaseFields } from './form/CaseFields';
+import { useCaseForm } from './form/use-case-form';
+import { ResultSummary } from './ResultSummary';
+import { ResultTable } from './ResultTable';
+import { Button, Columns, ListGroup, ListRow, Row, Screen, Section } from '@/components';
+import { DraftRoute } from '@/features/routing/DraftRoute';
+import { useStores } from '@/stores/store-hooks';
+import { useWideLayout } from '@/theme';
+
+const SAVE_AND_NEXT_LABEL = 'Save and next';
+
+function DraftResult({ draft }: { draft: Draft }) {
+  const { focus } = useLocalSearchParams<{ focus?: string }>();
+  const { drafts, caseActions } = useStores();
+  const isWide = useWideLayout();
+  const { form, tally, saveCase, exitOnce } = useCaseForm(draft);
+  const { id, panel, target } = draft;
+  const { counts, total } = tally;
+  const differential = useMemo(() => getDifferential({ panel, counts }), [panel, counts]);
+  const isEmpty = total === 0;
+
+  function resumeCounting(nextTarget: number | null): void {
+    exitOnce(() => {
+      const hasContinued = nextTarget !== null && total >= nextTarget;
+      drafts.updateDraft(id, { stage: 'counting', target: nextTarget, hasContinued });
+      router.replace(`/count/${id}`);
+    });
+  }
+
+  /** Case Detail takes the position of this screen, and stays below `page`. */
+  function saveAndOpenCase(page?: 'export' | 'insight'): void {
+    saveCase(() => {
+      router.dismissTo(`/cases/${id}`);
+      if (page) router.push(`/cases/${id}/${page}`);
+    });
+  }
+
+  function saveAndStartNext(): void {
+    saveCase(() => {
+      const nextId = caseActions.startCount({ panel, target: draft.initialTarget });
+      router.replace(`/count/${nextId}`);
+    });
+  }
+
+  const details = (
+    <Section title="Case details">
+      <CaseFields
+        form={form}
+        mode={differential.mode}
+        identifierProps={{
+          autoFocus: focus === 'identifier',
+          hint: 'Enter or Go saves and starts the next count.',
+          returnKeyType: 'go',
+          returnKeyLabel: SAVE_AND_NEXT_LABEL,
+          onSubmitEditing: saveAndStartNext,
+        }}
+      />
+    </Section>
+  );
+
+  return (
+    <Screen
+      isWide
+      header={{
+        title: 'Result',
+        actions: (
+          <Button
+            isCompact
+            variant="plain"
+            label="Resume counting"
+            maxFontScale={1.2}
+            onPress={() => resumeCounting(target)}
+          />
+        ),
+      }}
+      footer={
+        <Row>
+          <Button
+            variant="outline"
+            label={SAVE_AND_NEXT_LABEL}
+            disabled={isEmpty}
+            style={styles.footerButton}
+            onPress={saveAndStartNext}
+          />
+          <Button
+            testID="save-case"
+            label="Save"
+            disabled={isEmpty}
+            style={styles.footerButton}
+            onPress={() => saveAndOpenCase()}
+          />
+        </Row>
+      }
+    >
+      {isEmpty && <EmptyCountNotice />}
+      <Columns
+        first={
+          <>
+            <ResultSummary
+              differential={differential}
+              target={target}
+              onCountMore={() => resumeCounting(getRaisedTarget(total, target))}
+            />
+            {isWide && details}
+          </>
+        }
+        second={
+          <>
+            {differential.mode === 'blood' ? (
+              <EditableResultTable form={form} draft={draft} counts={counts} />
+            ) : (
+              <ResultTable differential={differential} target={target} />
+            )}
+            {!isWide && details}
+            <ListGroup>
+              <ListRow
+                testID="open-export"
+                icon={Share}
+                title="Export"
+                subtitle="PDF or CSV. Saves the case first."
+                disabled={isEmpty}
+                onPress={() => saveAndOpenCase('export')}
+              />
+              <ListRow
+                testID="open-insight"
+                icon={Sparkles}
+                title="Get AI insight"
+                subtitle="Saves the case first."
+                disabled={isEmpty}
+                onPress={() => saveAndOpenCase('insight')}
+              />
+            </ListGroup>
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+export function ResultScreen() {
+  return <DraftRoute>{(draft) => <DraftResult draft={draft} />}</DraftRoute>;
+}
+
+const styles = StyleSheet.create({
+  footerButton: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto', minWidth: '38%' },
+});

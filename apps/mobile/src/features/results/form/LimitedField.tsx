@@ -1,0 +1,31 @@
+import { TEXT_LIMITS } from '@cytally/domain';
+import { Controller } from 'react-hook-form';
+import { limitText } from './limit-text';
+import type { CaseForm } from './use-case-form';
+import { TextField, type TextFieldProps } from '@/components';
+
+interface LimitedFieldProps extends Omit<TextFieldProps, 'value' | 'ref'> {
+  form: CaseForm;
+  name: keyof typeof TEXT_LIMITS;
+}
+
+/** A text field of the case, with its length limit and character count. */
+export function LimitedField({ form, name, ...fieldProps }: LimitedFieldProps) {
+  const maxLength = TEXT_LIMITS[name];
+  return (
+    <Controller
+      control={form.control}
+      name={name}
+      render={({ field: { ref, value, onChange } }) => (
+        <TextField
+          ref={ref}
+          value={value}
+          maxLength={maxLength}
+          hasCharacterCount
+          onChangeText={(text) => onChange(limitText(text, maxLength))}
+          {...fieldProps}
+        />
+      )}
+    />
+  );
+}

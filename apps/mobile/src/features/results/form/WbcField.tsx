@@ -1,0 +1,108 @@
+import {
+  formatPerMicroliter,
+  formatWbc,
+  hasUnresolvedWbc,
+  isIncompleteWbcInput,
+  MAX_WBC_TEXT_LENGTH,
+  parseWbcInput,
+  type Draft,
+} from '@cytally/domain';
+import { useController, useWatch } from 'react-hook-form';
+import { limitText } from './limit-text';
+import type { CaseForm } from './use-case-form';
+import { Button, Notice, SegmentedControl, Text, TextField } from '@/components';
+
+interface WbcFieldProps {
+  form: CaseForm;
+  draft: Draft;
+  nrbcCount: number;
+}
+
+const NRBC_QUESTION = 'Did the analyzer already exclude NRBC from this WBC?';
+
+const NRBC_ANSWERS = [
+  { value: true, label: 'Yes, excluded' },
+  { value: false, label: 'No, correct it' },
+];
+
+export function WbcField({ form, draft, nrbcCount }: WbcFieldProps) {
+  const { control, setValue } = form;
+  const {
+    field: { ref, value, onChange },
+    fieldState: { invalid: hasBlockedSave },
+  } = useController({
+    control,
+    name: 'wbcText',
+    rules: { validate: (_text, values) => !hasUnresolvedWbc({ ...draft, ...values }) },
+  });
+  const [isConfirmed, excludesNrbc] = useWatch({
+    control,
+    name: ['isWbcConfirmed', 'wbcExcludesNrbc'],
+  });
+  const input = parseWbcInput(value);
+  const isAwaitingConfirmation = input.type === 'valid' && input.needsConfirmation && !isConfirmed;
+
+  function getError(): string | undefined {
+    if (isAwaitingConfirmation && hasBlockedSave)
+      return 'Confirm or change this WBC before saving.';
+    if (input.type !== 'invalid') return undefined;
+    return isIncompleteWbcInput(value) && !hasBlockedSave ? undefined : input.message;
+  }
+
+  function changeText(text: string): void {
+    if (isConfirmed) setValue('isWbcConfirmed', false);
+    onChange(limitText(text, MAX_WBC_TEXT_LENGTH));
+  }
+
+  return (
+    <>
+      <TextField
+        ref={ref}
+        testID="wbc-input"
+        label="WBC (optional)"
+        aria-label="WBC in ×10⁹/L (optional)"
+        value={value}
+        maxLength={MAX_WBC_TEXT_LENGTH}
+        inputMode="decimal"
+        autoComplete="off"
+        returnKeyType="done"
+        hint={
+          input.type === 'valid'
+            ? formatPerMicroliter(input.perMicroliter)
+            : 'Adds absolute counts and the ANC.'
+        }
+        error={getError()}
+        trailing={<Text color="neutral">×10⁹/L</Text>}
+        onChangeText={changeText}
+      />
+      {isAwaitingConfirmation && (
+        <Notice
+          tone="warning"
+          title={`Is ${formatWbc(input.perMicroliter)} ×10⁹/L right?`}
+          message="That is a very high WBC. If your value is per µL, divide it by 1,000."
+          actions={
+            <Button
+              isCompact
+              variant="outline"
+              label="Confirm WBC"
+              onPress={() => setValue('isWbcConfirmed', true)}
+            />
+          }
+        />
+      )}
+      {input.type === 'valid' && !isAwaitingConfirmation && nrbcCount > 0 && (
+        <>
+          <Text variant="detail" isStrong>
+            {NRBC_QUESTION}
+          </Text>
+          <SegmentedControl<boolean | null>
+            label={NRBC_QUESTION}
+            segments={NRBC_ANSWERS}
+            value={excludesNrbc}
+            onChange={(answer) => setValue('wbcExcludesNrbc', answer)}
+          />
+        </>
+      )}
+    </>
+  );
+}

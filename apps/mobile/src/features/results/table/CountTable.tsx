@@ -1,0 +1,135 @@
+import {
+  CELL_TYPES,
+  formatPercent,
+  formatProgress,
+  formatRate,
+  MARROW_GROUP_LABELS,
+  type Differential,
+  type DifferentialGroup,
+  type DifferentialRow,
+} from '@cytally/domain';
+import {
+  CellName,
+  describeProportion,
+  MAX_TABLE_SCALE,
+  ProportionValues,
+  TableRow,
+  TableText,
+  TableValue,
+} from './TableRow';
+import { Card, GroupLabel, Row } from '@/components';
+
+interface CountTableProps {
+  differential: Differential;
+  target: number | null;
+}
+
+function CellRow({ row, detail }: { row: DifferentialRow; detail?: string }) {
+  const { label } = CELL_TYPES[row.cellCode];
+  const description = describeProportion(label, row);
+  return (
+    <TableRow
+      testID={`result-row-${row.cellCode}`}
+      aria-label={detail ? `${description}, ${detail}` : description}
+      name={<CellName cellCode={row.cellCode} label={label} detail={detail} />}
+    >
+      <ProportionValues {...row} />
+    </TableRow>
+  );
+}
+
+function GroupRows({ group }: { group: DifferentialGroup }) {
+  const label = MARROW_GROUP_LABELS[group.group];
+  const hasShares = group.group !== 'other' && group.count > 0;
+  return (
+    <>
+      <TableRow
+        variant="subtotal"
+        testID={`result-group-${group.group}`}
+        aria-label={describeProportion(`${label} subtotal`, group)}
+        name={
+          <GroupLabel group={group.group} variant="detail" maxFontSizeMultiplier={MAX_TABLE_SCALE}>
+            {label}
+          </GroupLabel>
+        }
+      >
+        <ProportionValues {...group} />
+      </TableRow>
+      {group.rows.map((row) => (
+        <CellRow
+          key={row.cellCode}
+          row={row}
+          detail={hasShares ? `${formatPercent(row.groupPercent)} of series` : undefined}
+        />
+      ))}
+    </>
+  );
+}
+
+function NrbcRow({ differential: { nrbc, marrow } }: Pick<CountTableProps, 'differential'>) {
+  const detail = marrow ? 'Erythroid series' : `${nrbc.count} outside the total`;
+  return (
+    <TableRow
+      testID="result-row-nrbc"
+      name={<CellName cellCode="nrbc" label={CELL_TYPES.nrbc.label} detail={detail} />}
+    >
+      <Row gap="xs">
+        <TableText testID="nrbc-rate" isStrong isNumeric>
+          {formatRate(nrbc.rate)}
+        </TableText>
+        <TableText color="neutral">{nrbc.unit}</TableText>
+      </Row>
+    </TableRow>
+  );
+}
+
+export function CountTable({ differential, target }: CountTableProps) {
+  const { marrow, rows, total } = differential;
+  return (
+    <Card isFlush>
+      <TableRow variant="header" name={<TableText color="neutral">Cell</TableText>}>
+        <TableValue column="count" color="neutral">
+          Count
+        </TableValue>
+        <TableValue column="percent" color="neutral">
+          %
+        </TableValue>
+        <TableValue column="interval" color="neutral">
+          95% CI
+        </TableValue>
+      </TableRow>
+      {marrow
+        ? marrow.groups.map((group) => <GroupRows key={group.group} group={group} />)
+        : rows.map((row) => <CellRow key={row.cellCode} row={row} />)}
+      <TableRow
+        variant="subtotal"
+        name={
+          <TableText variant="detail" isStrong>
+            Total
+          </TableText>
+        }
+      >
+        <TableText isStrong isNumeric>
+          {formatProgress(total, target)}
+        </TableText>
+      </TableRow>
+      <NrbcRow differential={differential} />
+      {marrow && (
+        <TableRow
+          testID="result-row-megakaryocyte"
+          name={
+            <CellName
+              cellCode="megakaryocyte"
+              label={CELL_TYPES.megakaryocyte.label}
+              detail="Outside the total"
+            />
+          }
+        >
+          <TableText isStrong isNumeric>
+            {marrow.megakaryocyteCount}
+          </TableText>
+        </TableRow>
+      )}
+    </Card>
+  );
+}
