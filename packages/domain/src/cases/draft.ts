@@ -19,6 +19,8 @@ export const draftSchema = storedRecordSchema.extend({
   /** The screen on which the draft reopens. */
   stage: z.enum(['counting', 'result']),
   hasContinued: z.boolean(),
+  /** The target with which the count started. "Count 100 more" raises only `target`. */
+  initialTarget: countSchema.shape.target,
   /** The WBC field as typed, which may be incomplete. */
   wbcText: z.string().max(MAX_WBC_TEXT_LENGTH),
   isWbcConfirmed: z.boolean(),
@@ -54,6 +56,7 @@ export function createDraft(
     eventLog: '',
     stage: 'counting',
     hasContinued: false,
+    initialTarget: target,
     wbcText: '',
     isWbcConfirmed: false,
     wbcExcludesNrbc: null,
