@@ -44,6 +44,7 @@ export default defineConfig({
       testMatch: 'screenshots/capture.spec.ts',
       use: { deviceScaleFactor: Number(process.env.PIXEL_RATIO ?? 1) },
     },
+    { name: 'audit', testMatch: 'screenshots/audit.spec.ts' },
     { name: 'bench', testDir: 'bench', testMatch: '*.ts', timeout: 600_000 },
   ],
 });

@@ -1,23 +1,17 @@
 import path from 'node:path';
-import { openApp, test } from '../browser';
+import { test } from '../browser';
+import { runScenario } from './run-scenario';
 import { loadScenarios } from './scenario';
-import { createVariantSwitcher, VARIANTS } from './variants';
+import { VARIANTS } from './variants';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const variantPattern = new RegExp(process.env.VARIANTS ?? '');
+const variants = VARIANTS.filter(({ name }) => variantPattern.test(name));
 
 for (const scenario of loadScenarios()) {
-  test(scenario.name, async ({ page }) => {
-    await scenario.beforeOpen?.(page);
-    await openApp(page, scenario);
-    await scenario.prepare?.(page);
-    const showVariant = await createVariantSwitcher(page);
-
-    for (const variant of VARIANTS.filter(({ name }) => variantPattern.test(name))) {
-      await showVariant(variant);
-      await page.screenshot({
-        path: path.join(OUTPUT_DIRECTORY, scenario.name, `${variant.name}.png`),
-      });
-    }
-  });
+  test(scenario.name, ({ page }) =>
+    runScenario(page, scenario, variants, ({ name }) =>
+      page.screenshot({ path: path.join(OUTPUT_DIRECTORY, scenario.name, `${name}.png`) }),
+    ),
+  );
 }

@@ -12,8 +12,11 @@ export interface Scenario extends OpenAppOptions {
   beforeOpen?: (page: Page) => Promise<unknown>;
   /** Brings the open app into the state, and waits until it is shown. */
   prepare?: (page: Page) => Promise<unknown>;
+  /** User text that is not in `device`, such as what `prepare` types. It may end in an ellipsis. */
+  userTexts?: string[];
 }
 
+const USER_TEXT_PREFIX_LENGTH = 12;
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
 
 export function loadScenarios(): Scenario[] {
@@ -23,4 +26,15 @@ export function loadScenarios(): Scenario[] {
     const area = path.parse(fileName).name;
     return scenarios.map((scenario) => ({ ...scenario, name: `${area}-${scenario.name}` }));
   });
+}
+
+/** The start of each text that a user typed, which identifies it in an excerpt too. */
+export function getUserTextPrefixes({ device, userTexts = [] }: Scenario): string[] {
+  const cases = [...(device?.cases ?? []).map(({ content }) => content), ...(device?.drafts ?? [])];
+  const caseTexts = cases.flatMap((content) =>
+    'notes' in content ? [content.identifier, content.specimenSource, content.notes] : [],
+  );
+  return [...userTexts, ...caseTexts, device?.user?.email ?? '']
+    .filter((text) => text !== '')
+    .map((text) => text.slice(0, USER_TEXT_PREFIX_LENGTH));
 }

@@ -68,7 +68,7 @@ async function pollLayout({ stableMs, timeoutMs }: { stableMs: number; timeoutMs
     const layout = [...document.body.querySelectorAll('div')]
       .map((element) => {
         const { x, y, width, height } = element.getBoundingClientRect();
-        return [x, y, width, height].join();
+        return [x, y, width, height, element.style.opacity].join();
       })
       .join();
     stableFrameCount = layout === previousLayout ? stableFrameCount + 1 : 0;
