@@ -1,4 +1,5 @@
 import type { DeviceServices } from '@/services/services';
+import { createBrowserFiles } from './browser-files';
 import { browserNetwork } from './browser-network';
 import { browserStorage } from './browser-storage';
 import { BrowserDatePicker } from './BrowserDatePicker';
@@ -9,6 +10,7 @@ export function createBrowserServices(): DeviceServices {
     haptics: { playPattern: (intent) => navigator.vibrate?.(intent === 'target' ? 1000 : 10) },
     sound: { playSound() {} },
     network: browserNetwork,
+    files: createBrowserFiles(),
     DatePicker: BrowserDatePicker,
   };
 }

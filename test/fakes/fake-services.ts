@@ -1,4 +1,5 @@
 import { createFakeBackend } from './fake-backend';
+import { createFakeFiles } from './fake-files';
 import { createFakeNetwork } from './fake-network';
 import { createMemoryStorage } from './memory-storage';
 
@@ -8,6 +9,7 @@ export function createFakeServices() {
     haptics: { playPattern: jest.fn() },
     sound: { playSound: jest.fn() },
     network: createFakeNetwork(),
+    files: createFakeFiles(),
     backend: createFakeBackend(),
     DatePicker: jest.fn(() => null),
   };

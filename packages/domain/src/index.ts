@@ -11,6 +11,7 @@ export * from './credits';
 export * from './insights';
 export * from './keys';
 export * from './normalize-text';
+export * from './report';
 export * from './settings/settings';
 export * from './statistics/concentrations';
 export * from './statistics/differential';

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { nativeFiles } from './native-files';
 import { nativeHaptics } from './native-haptics';
 import { createNativeNetwork } from './native-network';
 import { createNativeSound } from './native-sound';
@@ -11,6 +12,7 @@ export function createNativeServices(): DeviceServices {
     haptics: nativeHaptics,
     sound: createNativeSound(),
     network: createNativeNetwork(),
+    files: nativeFiles,
     DatePicker: NativeDatePicker,
   };
 }

@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 import type { Backend } from './backend';
 import type { DatePicker } from './date-picker';
+import type { FileService } from './file-service';
 import type { HapticsService } from './haptics-service';
 import type { KeyValueStorage } from './key-value-storage';
 import type { NetworkService } from './network-service';
@@ -12,6 +13,7 @@ export interface DeviceServices {
   haptics: HapticsService;
   sound: SoundService;
   network: NetworkService;
+  files: FileService;
   DatePicker: DatePicker;
 }
 
