@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { createContext, useContext, useState, type ReactNode } from 'react';
 import { View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,6 +17,9 @@ interface ScreenProps {
   children: ReactNode;
 }
 
+/** An app-wide banner, which every screen shows above its body. */
+export const ScreenBannerContext = createContext<ReactNode>(null);
+
 export function Screen({
   header,
   footer,
@@ -26,6 +29,7 @@ export function Screen({
   children,
 }: ScreenProps) {
   const styles = useThemedStyles();
+  const banner = useContext(ScreenBannerContext);
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const columnStyle = [styles.column, isWide && styles.wideColumn];
@@ -33,6 +37,7 @@ export function Screen({
     <View style={styles.screen}>
       {header && <Header {...header} />}
       <SafeAreaView edges={header ? ['left', 'right', 'bottom'] : undefined} style={styles.body}>
+        <View style={columnStyle}>{banner}</View>
         {isScrollable ? (
           <KeyboardAwareScrollView
             bottomOffset={footerHeight + spacing.xxl}

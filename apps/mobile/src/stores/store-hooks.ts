@@ -37,3 +37,7 @@ export function useDraft(draftId: string): Draft | undefined {
     state.drafts.find((draft) => draft.id === draftId && isVisibleTo(draft, userId)),
   );
 }
+
+export function useHasFailedWrite(): boolean {
+  return useStore(useStores().storage.status, (status) => status.failedKeys.length > 0);
+}

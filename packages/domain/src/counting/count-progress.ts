@@ -1,4 +1,3 @@
-import type { CellCode } from '../catalog/cell-types';
 import { MAX_EVENT_COUNT } from './event-log';
 import { applyStep, undoLastStep, type CountStep, type EventOrigin, type Tally } from './tally';
 
@@ -16,8 +15,7 @@ export type CountAction = CountStep | { type: 'undo' };
 export type RejectionReason = 'target' | 'eventLimit' | 'belowZero' | 'nothingToUndo';
 
 export type CountOutcome =
-  | { type: 'counted' | 'hundred' | 'target'; cellCode: CellCode }
-  | { type: 'undone' }
+  | { type: 'counted' | 'undone' | 'hundred' | 'target' }
   | { type: 'rejected'; reason: RejectionReason };
 
 export interface CountTransition {
@@ -37,11 +35,9 @@ export function getRaisedTarget(total: number, target: number | null): number {
 function getOutcome(previous: Tally, next: CountProgress, action: CountAction): CountOutcome {
   const { total } = next.tally;
   const hasRisen = total > previous.total;
+  if (hasRisen && total === next.target) return { type: 'target' };
   if (action.type === 'undo' || action.type === 'subtract') return { type: 'undone' };
-  const { cellCode } = action;
-  if (hasRisen && total === next.target) return { type: 'target', cellCode };
-  if (hasRisen && total % 100 === 0) return { type: 'hundred', cellCode };
-  return { type: 'counted', cellCode };
+  return { type: hasRisen && total % 100 === 0 ? 'hundred' : 'counted' };
 }
 
 export function applyCountAction(

@@ -9,17 +9,19 @@ interface DraftRouteProps {
 }
 
 /**
- * Resolves the route's `draftId` once. The screen does not re-render on each autosave, and it
+ * Resolves the route's `draftId` once per user. The screen does not re-render on each autosave, and it
  * stays intact while it animates away after its draft has been saved or discarded.
  */
 export function DraftRoute({ children }: DraftRouteProps) {
   const { draftId } = useLocalSearchParams<{ draftId: string }>();
   const { drafts } = useStores();
   const userId = useUser()?.id ?? null;
-  const draft = useMemo(() => drafts.getDraft(draftId), [drafts, draftId]);
+  const draft = useMemo(() => {
+    const storedDraft = drafts.getDraft(draftId);
+    return storedDraft && isVisibleTo(storedDraft, userId) ? storedDraft : null;
+  }, [drafts, draftId, userId]);
 
-  if (draft && isVisibleTo(draft, userId))
-    return <Fragment key={draftId}>{children(draft)}</Fragment>;
+  if (draft) return <Fragment key={draftId}>{children(draft)}</Fragment>;
   return (
     <NotFoundScreen
       title="This count is no longer open"

@@ -1,0 +1,68 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Icon, Text, Touchable } from '@/components';
+import { createThemedStyles, radii, spacing } from '@/theme';
+import { selectLastStep, useCountSession, useCountState } from '../session/session-context';
+import { getStepLabel } from '../step-label';
+
+interface UndoButtonProps {
+  disabled?: boolean;
+  testID?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+function StepName() {
+  const styles = useThemedStyles();
+  const label = useCountState((state) => {
+    const step = selectLastStep(state);
+    return step ? getStepLabel(step, state.panel) : null;
+  });
+  if (label === null) return null;
+  return (
+    <Text
+      variant="caption"
+      color="neutral"
+      numberOfLines={1}
+      maxFontSizeMultiplier={1}
+      style={styles.stepName}
+    >
+      {label}
+    </Text>
+  );
+}
+
+/** Its accessible name is its text, which names the step that it will reverse. */
+export function UndoButton({ disabled, testID, style }: UndoButtonProps) {
+  const styles = useThemedStyles();
+  const { undoStep } = useCountSession();
+  const canUndo = useCountState((state) => state.tally.undoStack !== null);
+  return (
+    <Touchable
+      testID={testID}
+      disabled={disabled || !canUndo}
+      style={[styles.button, style]}
+      onPress={() => undoStep('tap')}
+    >
+      <Icon glyph={Undo2} />
+      <Text isStrong maxFontSizeMultiplier={1}>
+        Undo
+      </Text>
+      <StepName />
+    </Touchable>
+  );
+}
+
+const useThemedStyles = createThemedStyles(({ colors }) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.surface,
+  },
+  stepName: { flexShrink: 1 },
+}));

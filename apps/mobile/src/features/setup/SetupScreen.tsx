@@ -1,0 +1,137 @@
+import { MODES, TEXT_LIMITS, type Panel, type SetupChoices } from '@cytally/domain';
+import { router } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import { useRef } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+import {
+  Button,
+  Columns,
+  Row,
+  Screen,
+  Section,
+  SegmentedControl,
+  Text,
+  TextField,
+} from '@/components';
+import { useSetting, useStores } from '@/stores/store-hooks';
+import { ModeCard } from './ModeCard';
+
+const PANEL_SEGMENTS = [
+  { value: 'std6', label: '6-cell', testID: 'panel-std6' },
+  { value: 'ext12', label: '12-cell', testID: 'panel-ext12' },
+] as const;
+
+const TARGET_SEGMENTS = [
+  { value: 100, label: '100', testID: 'target-100' },
+  { value: 200, label: '200', testID: 'target-200' },
+  { value: 500, label: '500', testID: 'target-500' },
+  { value: null, label: 'Free', testID: 'target-free' },
+] as const;
+
+const PANEL_DESCRIPTIONS: Record<Panel, string> = {
+  std6: 'Neutrophil, band, lymphocyte, monocyte, eosinophil and basophil, plus NRBC.',
+  ext12: 'Adds blast, promyelocyte, myelocyte, metamyelocyte, reactive lymphocyte and plasma cell.',
+  marrow: 'The myeloid and erythroid series, five other cell types and megakaryocytes.',
+};
+
+export function SetupScreen() {
+  const { settings, caseActions } = useStores();
+  const choices = useSetting('lastSetup');
+  const { control } = useForm({ defaultValues: { identifier: '' } });
+  const identifier = useWatch({ control, name: 'identifier' });
+  const hasStarted = useRef(false);
+  const { mode, bloodPanel, targets } = choices;
+  const panel = mode === 'marrow' ? 'marrow' : bloodPanel;
+
+  function updateChoices(changes: Partial<SetupChoices>) {
+    settings.updateSettings({ lastSetup: { ...choices, ...changes } });
+  }
+
+  function startCount() {
+    if (hasStarted.current) return;
+    hasStarted.current = true;
+    router.replace(
+      `/count/${caseActions.startCount({ panel, target: targets[mode], identifier })}`,
+    );
+  }
+
+  return (
+    <Screen
+      isWide
+      header={{
+        title: 'New count',
+        actions: (
+          <Button
+            label="Cell guide"
+            icon={BookOpen}
+            variant="plain"
+            isCompact
+            maxFontScale={1.2}
+            onPress={() => router.push(`/guide?panel=${panel}`)}
+          />
+        ),
+      }}
+      footer={<Button testID="start-count" label="Start" onPress={startCount} />}
+    >
+      <Columns
+        first={
+          <Section title="Specimen">
+            <Row gap="md" role="radiogroup" aria-label="Specimen">
+              {MODES.map((cardMode) => (
+                <ModeCard
+                  key={cardMode}
+                  mode={cardMode}
+                  isSelected={cardMode === mode}
+                  onPress={() => updateChoices({ mode: cardMode })}
+                />
+              ))}
+            </Row>
+            {mode === 'blood' && (
+              <SegmentedControl
+                label="Panel"
+                segments={PANEL_SEGMENTS}
+                value={bloodPanel}
+                onChange={(value) => updateChoices({ bloodPanel: value })}
+              />
+            )}
+            <Text variant="caption" color="neutral">
+              {PANEL_DESCRIPTIONS[panel]}
+            </Text>
+          </Section>
+        }
+        second={
+          <>
+            <Section title="Cells to count">
+              <SegmentedControl
+                label="Cells to count"
+                segments={TARGET_SEGMENTS}
+                value={targets[mode]}
+                onChange={(value) => updateChoices({ targets: { ...targets, [mode]: value } })}
+              />
+            </Section>
+            <Controller
+              control={control}
+              name="identifier"
+              render={({ field }) => (
+                <TextField
+                  testID="identifier-input"
+                  label="Identifier (optional)"
+                  placeholder="Patient or accession number"
+                  value={field.value}
+                  onChangeText={field.onChange}
+                  maxLength={TEXT_LIMITS.identifier}
+                  hasCharacterCount
+                  autoCapitalize="characters"
+                  autoComplete="off"
+                  autoCorrect={false}
+                  returnKeyType="go"
+                  onSubmitEditing={startCount}
+                />
+              )}
+            />
+          </>
+        }
+      />
+    </Screen>
+  );
+}
