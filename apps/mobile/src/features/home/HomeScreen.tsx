@@ -1,12 +1,69 @@
-import { Button, Screen, Text } from '@/components';
+import { router, useFocusEffect } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
+import { useShallow } from 'zustand/shallow';
+import { Button, IconButton, ListGroup, Screen, Section } from '@/components';
+import { CaseRow } from '@/features/cases/components/CaseRow';
+import { DraftCard } from '@/features/cases/components/DraftCard';
+import { NoCasesState } from '@/features/cases/components/NoCasesState';
+import { UnreadableRecordsNotice } from '@/features/cases/components/UnreadableRecordsNotice';
+import { RECENT_CASE_COUNT } from '@/stores/case-store';
+import { useCases, useStores } from '@/stores/store-hooks';
+import { useOpenDrafts } from '@/stores/use-open-drafts';
 
 export function HomeScreen() {
+  const recentEntries = useCases(useShallow((state) => state.entries.slice(0, RECENT_CASE_COUNT)));
+  const openDrafts = useOpenDrafts();
+  // While Home is in front no count is open, so a draft without changes has been abandoned.
+  useFocusEffect(useStores().drafts.removeUnchangedDrafts);
+
   return (
     <Screen
-      header={{ title: 'Cytally', isRoot: true }}
-      footer={<Button testID="new-count" label="New count" />}
+      header={{
+        title: 'Cytally',
+        isRoot: true,
+        actions: (
+          <IconButton
+            icon={Settings}
+            label="Settings"
+            onPress={() => router.navigate('/settings')}
+          />
+        ),
+      }}
+      footer={
+        <Button
+          testID="new-count"
+          label="New count"
+          icon={Plus}
+          onPress={() => router.navigate('/setup')}
+        />
+      }
     >
-      <Text>Recent cases</Text>
+      <UnreadableRecordsNotice />
+      {openDrafts.map((draft) => (
+        <DraftCard key={draft.id} draft={draft} />
+      ))}
+      <Section
+        title="Recent cases"
+        action={
+          <Button
+            label="All cases"
+            variant="plain"
+            isCompact
+            onPress={() => router.navigate('/cases')}
+          />
+        }
+      >
+        {recentEntries.length === 0 ? (
+          <NoCasesState />
+        ) : (
+          <ListGroup>
+            {recentEntries.map((entry) => (
+              <CaseRow key={entry.savedCase.id} entry={entry} />
+            ))}
+          </ListGroup>
+        )}
+      </Section>
     </Screen>
   );
 }

@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import Play from 'lucide-react-native/icons/play';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { ConfirmationSheet, ListGroup, ListRow, navigateBack, useToast } from '@/components';
+import type { CaseEntry } from '@/stores/case-store';
+import { useStores } from '@/stores/store-hooks';
+
+interface CaseActionsProps {
+  entry: CaseEntry;
+}
+
+export function CaseActions({ entry }: CaseActionsProps) {
+  const { caseActions } = useStores();
+  const showToast = useToast();
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const { savedCase, record } = entry;
+
+  function resumeCounting() {
+    caseActions.openWorkingCopy(entry, 'counting');
+    router.navigate(`/count/${savedCase.id}`);
+  }
+
+  async function deleteCase() {
+    setIsConfirmingDelete(false);
+    navigateBack();
+    await caseActions.deleteCase(record);
+    showToast('Case deleted');
+  }
+
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          icon={Play}
+          title="Resume counting"
+          subtitle="Changed counts mark the case as amended"
+          onPress={resumeCounting}
+        />
+        <ListRow
+          icon={CopyPlus}
+          title="Duplicate as a new count"
+          subtitle="Same setup and identifier, from zero"
+          onPress={() => router.navigate(`/count/${caseActions.startCount(savedCase)}`)}
+        />
+        <ListRow
+          icon={Trash2}
+          title="Delete case"
+          color="error"
+          hasChevron={false}
+          onPress={() => setIsConfirmingDelete(true)}
+        />
+      </ListGroup>
+      <ConfirmationSheet
+        isVisible={isConfirmingDelete}
+        title="Delete this case?"
+        message={
+          record.ownerId === null
+            ? 'Its counts and notes will be removed from this device and cannot be recovered.'
+            : 'Its counts, notes and insights will be removed from all your devices and cannot be recovered.'
+        }
+        confirmLabel="Delete"
+        isDestructive
+        onConfirm={() => void deleteCase()}
+        onCancel={() => setIsConfirmingDelete(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import {
+  formatCellCount,
+  getCaseLabel,
+  getTotal,
+  MODE_LABELS,
+  type CellCode,
+  type Mode,
+} from '@cytally/domain';
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { CellImage, formatRecentDate, ListRow } from '@/components';
+import type { CaseEntry } from '@/stores/case-store';
+
+interface CaseRowProps {
+  entry: CaseEntry;
+}
+
+const MODE_ARTWORK: Record<Mode, CellCode> = { blood: 'segmented_neutrophil', marrow: 'myelocyte' };
+
+export const CaseRow = memo(function CaseRow({ entry }: CaseRowProps) {
+  const { savedCase } = entry;
+  const details = [
+    MODE_LABELS[savedCase.mode],
+    formatCellCount(getTotal(savedCase.counts)),
+    formatRecentDate(savedCase.completedAt),
+  ];
+  return (
+    <ListRow
+      testID="case-row"
+      title={getCaseLabel(savedCase)}
+      subtitle={details.join(' · ')}
+      leading={<CellImage cellCode={MODE_ARTWORK[savedCase.mode]} size={40} />}
+      onPress={() => router.navigate(`/cases/${savedCase.id}`)}
+    />
+  );
+});

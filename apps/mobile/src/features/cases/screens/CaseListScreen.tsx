@@ -1,0 +1,103 @@
+import { EMPTY_CASE_FILTER, filterCases, formatInteger, type CaseFilter } from '@cytally/domain';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, EmptyState, Screen, SkeletonRows, Text, useAnnouncement } from '@/components';
+import type { CaseEntry } from '@/stores/case-store';
+import { useCases } from '@/stores/store-hooks';
+import { useOpenDrafts } from '@/stores/use-open-drafts';
+import { spacing } from '@/theme';
+import { CaseFilterBar } from '../components/CaseFilterBar';
+import { CaseListItem } from '../components/CaseListItem';
+import { DraftCard } from '../components/DraftCard';
+import { NoCasesState } from '../components/NoCasesState';
+import { UnreadableRecordsNotice } from '../components/UnreadableRecordsNotice';
+
+function formatMatchCount(matchCount: number, isFullyLoaded: boolean): string {
+  const text = matchCount === 1 ? '1 case' : `${formatInteger(matchCount)} cases`;
+  return isFullyLoaded ? text : `${text} so far, still loading`;
+}
+
+export function CaseListScreen() {
+  const entries = useCases((state) => state.entries);
+  const isFullyLoaded = useCases((state) => state.isFullyLoaded);
+  const drafts = useOpenDrafts();
+  const listRef = useRef<FlashListRef<CaseEntry>>(null);
+  const [filter, setFilter] = useState(EMPTY_CASE_FILTER);
+  const matches = useMemo(() => filterCases(entries, filter), [entries, filter]);
+  const isFiltered = Boolean(filter.query.trim() || filter.mode || filter.fromDay || filter.toDay);
+  const matchCountText = formatMatchCount(matches.length, isFullyLoaded);
+  useAnnouncement(isFiltered && isFullyLoaded ? matchCountText : null);
+
+  function updateFilter(changes: Partial<CaseFilter>) {
+    setFilter({ ...filter, ...changes });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function renderEmptyState() {
+    if (!isFullyLoaded) return <SkeletonRows rowCount={5} label="Loading cases" />;
+    if (entries.length === 0) {
+      return (
+        <NoCasesState
+          action={
+            <Button label="New count" icon={Plus} onPress={() => router.navigate('/setup')} />
+          }
+        />
+      );
+    }
+    return (
+      <EmptyState
+        icon={SearchX}
+        cellCode="band"
+        title="No matching cases"
+        message="Try fewer characters, another specimen or a wider date range."
+        action={
+          <Button
+            label="Clear search and filters"
+            variant="outline"
+            onPress={() => updateFilter(EMPTY_CASE_FILTER)}
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <Screen header={{ title: 'Cases' }} isScrollable={false}>
+      {entries.length > 0 && <CaseFilterBar filter={filter} onChange={updateFilter} />}
+      <FlashList
+        ref={listRef}
+        data={matches}
+        keyExtractor={(entry) => entry.savedCase.id}
+        renderItem={({ item, index }) => (
+          <CaseListItem entry={item} isFirst={index === 0} isLast={index === matches.length - 1} />
+        )}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+        ListEmptyComponent={renderEmptyState()}
+        ListHeaderComponent={
+          <View style={[styles.header, entries.length === 0 && styles.headerWithoutFilters]}>
+            <UnreadableRecordsNotice />
+            {!isFiltered && drafts.map((draft) => <DraftCard key={draft.id} draft={draft} />)}
+            {(matches.length > 0 || !isFullyLoaded) && (
+              <Text variant="caption" color="neutral" isNumeric>
+                {matchCountText}
+              </Text>
+            )}
+          </View>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  header: { gap: spacing.md, paddingBottom: spacing.sm },
+  headerWithoutFilters: { paddingTop: spacing.lg },
+});
