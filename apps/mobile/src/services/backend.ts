@@ -1,8 +1,10 @@
 import type { AuthService } from './auth-service';
+import type { CaseRemote } from './case-remote';
 
 /** The server, with one member for each area. */
 export interface Backend {
   auth: AuthService;
+  cases: CaseRemote;
 }
 
 /** The server declined a request. After any other error, the request may or may not have run. */

@@ -1,9 +1,11 @@
 import { createFirebaseAuth } from './firebase-auth';
+import { createFirebaseCases } from './firebase-cases';
 import type { FirebaseClient } from './firebase-client';
 import type { Backend } from '@/services/backend';
 
 export function createFirebaseBackend(client: FirebaseClient): Backend {
   return {
     auth: createFirebaseAuth(client),
+    cases: createFirebaseCases(client),
   };
 }

@@ -10,6 +10,7 @@ import { AccountQueryProvider } from './AccountQueryProvider';
 import { RootStack } from './RootStack';
 import { ThemeRoot } from './ThemeRoot';
 import { ToastProvider } from '@/components';
+import { SyncProvider } from '@/features/sync/SyncProvider';
 import { useServices } from '@/services/services';
 import { loadStores, type Stores } from '@/stores/load-stores';
 import { StoresContext } from '@/stores/store-hooks';
@@ -54,11 +55,13 @@ export function RootLayout() {
       <KeyboardProvider>
         <StoresContext value={stores}>
           <AccountQueryProvider>
-            <ThemeRoot>
-              <ToastProvider>
-                <RootStack />
-              </ToastProvider>
-            </ThemeRoot>
+            <SyncProvider>
+              <ThemeRoot>
+                <ToastProvider>
+                  <RootStack />
+                </ToastProvider>
+              </ThemeRoot>
+            </SyncProvider>
           </AccountQueryProvider>
         </StoresContext>
       </KeyboardProvider>
