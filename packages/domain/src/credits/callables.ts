@@ -28,29 +28,29 @@ export const redemptionResponseSchema = z.object({
 export type RedemptionResponse = z.infer<typeof redemptionResponseSchema>;
 
 export type RewardRefusalReason =
-  | 'rewards-not-configured'
-  | 'reward-invalid'
+  | 'rewards_not_configured'
+  | 'reward_invalid'
   /** Another account redeemed the token. */
-  | 'reward-already-used'
-  | 'daily-ad-limit';
+  | 'reward_already_used'
+  | 'daily_ad_limit';
 
 /** The app finishes the store's transaction after a success or one of these refusals. */
 export const FINAL_PURCHASE_REFUSAL_REASONS = [
   /** Another account, possibly a deleted one, was credited. */
-  'purchase-already-used',
+  'purchase_already_used',
   /** Refunded, revoked or canceled. */
-  'purchase-refunded',
+  'purchase_refunded',
   /** A test purchase by an account that is not listed as a tester. */
-  'purchase-sandbox',
+  'purchase_sandbox',
 ] as const;
 
 /** After any other refusal the transaction stays unfinished, and the app sends it again later. */
 export type PurchaseRefusalReason =
   | (typeof FINAL_PURCHASE_REFUSAL_REASONS)[number]
-  | 'purchase-pending'
+  | 'purchase_pending'
   /** Not yet credited, and bought with another account's token. */
-  | 'purchase-other-account'
+  | 'purchase_other_account'
   /** Unknown to the store, or not a credit pack of this app. */
-  | 'purchase-invalid'
-  | 'store-not-configured'
-  | 'store-unavailable';
+  | 'purchase_invalid'
+  | 'store_not_configured'
+  | 'store_unavailable';

@@ -22,11 +22,11 @@ export type GenerateInsightResponse = z.infer<typeof generateInsightResponseSche
 
 /** A refused request costs nothing. */
 export type InsightRefusalReason =
-  | 'model-not-configured'
+  | 'model_not_configured'
   /** Not uploaded, or deleted. A deletion during the run also ends here, after a refund. */
-  | 'case-not-found'
-  | 'counts-changed'
-  | 'too-few-cells'
-  | 'no-credits'
+  | 'case_not_found'
+  | 'counts_changed'
+  | 'too_few_cells'
+  | 'no_credits'
   /** `requestId` already paid for an insight of another case, or for one that was removed. */
-  | 'request-id-used';
+  | 'request_id_used';

@@ -21,11 +21,11 @@ export const insightSectionsSchema = z.object({
 export type InsightSections = z.infer<typeof insightSectionsSchema>;
 
 export const INSIGHT_FAILURE_REASONS = [
-  'model-error',
-  'model-timeout',
-  'model-refusal',
-  'malformed-answer',
-  'lease-expired',
+  'model_error',
+  'model_timeout',
+  'model_refusal',
+  'malformed_answer',
+  'lease_expired',
 ] as const;
 export type InsightFailureReason = (typeof INSIGHT_FAILURE_REASONS)[number];
 
