@@ -1,6 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
+import { REPOSITORY_DIRECTORY } from './run-command';
 
 interface Bitmap {
   source: string;
@@ -12,7 +13,6 @@ interface Bitmap {
   backgroundColor?: string;
 }
 
-const ROOT_DIRECTORY = path.join(__dirname, '../..');
 const ASSET_DIRECTORY = 'apps/mobile/assets';
 const CELL_SOURCE_DIRECTORY = 'artwork/cells';
 const MARK = 'artwork/brand/mark.svg';
@@ -54,7 +54,7 @@ const BRAND_BITMAPS: Bitmap[] = [
 ];
 
 async function listCellBitmaps(): Promise<Bitmap[]> {
-  const fileNames = await readdir(path.join(ROOT_DIRECTORY, CELL_SOURCE_DIRECTORY));
+  const fileNames = await readdir(path.join(REPOSITORY_DIRECTORY, CELL_SOURCE_DIRECTORY));
   return fileNames.map((fileName) => ({
     source: `${CELL_SOURCE_DIRECTORY}/${fileName}`,
     output: `${ASSET_DIRECTORY}/cells/${path.parse(fileName).name}.png`,
@@ -63,7 +63,7 @@ async function listCellBitmaps(): Promise<Bitmap[]> {
 }
 
 async function renderBitmap({ source, output, size, coverage = 1, backgroundColor }: Bitmap) {
-  const drawing = await sharp(path.join(ROOT_DIRECTORY, source), {
+  const drawing = await sharp(path.join(REPOSITORY_DIRECTORY, source), {
     density: size * coverage * DPI_PER_PIXEL,
   }).toBuffer();
   const file = await sharp({
@@ -71,7 +71,7 @@ async function renderBitmap({ source, output, size, coverage = 1, backgroundColo
   })
     .composite([{ input: drawing }])
     .png({ palette: true, effort: 10 })
-    .toFile(path.join(ROOT_DIRECTORY, output));
+    .toFile(path.join(REPOSITORY_DIRECTORY, output));
   console.log(`${output} (${Math.ceil(file.size / 1024)} kB)`);
 }
 
