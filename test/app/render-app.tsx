@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { ServicesContext } from '@/services/services';
 import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { Profiler } from 'react';
 import { createFakeServices } from '../fakes/fake-services';
 import { createMemoryStorage } from '../fakes/memory-storage';
 import { buildStorageEntries, type DeviceState } from '../fixtures/device-state';
@@ -10,6 +11,8 @@ const ROUTE_DIRECTORY = path.relative(process.cwd(), path.join(__dirname, '../..
 interface RenderOptions extends DeviceState {
   url?: string;
   services?: object;
+  /** Called on each React commit. */
+  onCommit?: () => void;
 }
 
 /** Advances the fake timers that `renderRouter` installs, and flushes promises and renders. */
@@ -21,6 +24,7 @@ export async function advanceTime(durationMs = 0) {
 export async function renderApp({
   url = '/',
   services: overrides,
+  onCommit = () => {},
   ...deviceState
 }: RenderOptions = {}) {
   const services = {
@@ -30,7 +34,11 @@ export async function renderApp({
   };
   renderRouter(ROUTE_DIRECTORY, {
     initialUrl: url,
-    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+    wrapper: ({ children }) => (
+      <Profiler id="app" onRender={onCommit}>
+        <ServicesContext value={services}>{children}</ServicesContext>
+      </Profiler>
+    ),
   });
   await advanceTime();
   return services;
