@@ -3,7 +3,7 @@ import { getUserReference, isActiveUser } from '../active-user';
 import { parseRequest } from '../callable';
 import type { Dependencies } from '../dependencies';
 
-const requestSchema = z.object({ userId: z.string().regex(/^[A-Za-z0-9-]{1,128}$/) });
+const requestSchema = z.object({ userId: z.uuid() });
 
 /**
  * Lets a device tell a deleted account from an expired session. It needs no sign-in, because the

@@ -21,11 +21,15 @@ export function createTestProject(name: string) {
   return getAdmin(`demo-${name}-${randomUUID().slice(0, 8)}`);
 }
 
+export function createUniqueEmail(): string {
+  return `user-${randomUUID().slice(0, 8)}@lab.example`;
+}
+
 /** Writes the account document of a new user, and returns the user ID. */
 export async function createActiveUser(firestore: Firestore, fields: object = {}): Promise<string> {
   const userId = randomUUID();
   await firestore
     .doc(`users/${userId}`)
-    .set({ status: 'active', createdAt: Date.now(), emailHmac: randomUUID(), ...fields });
+    .set({ status: 'active', createdAt: Date.now(), email: createUniqueEmail(), ...fields });
   return userId;
 }

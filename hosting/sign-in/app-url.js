@@ -1,0 +1,2 @@
+/** The Sign In route, under the `scheme` of the app config. */
+export const APP_URL = 'cytally://sign-in';
