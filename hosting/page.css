@@ -68,7 +68,6 @@ p {
 
 .logo {
   justify-self: center;
-  border-radius: 22%;
 }
 
 .card {

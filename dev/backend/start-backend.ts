@@ -1,11 +1,17 @@
-import { LOOPBACK_HOST } from './addresses';
+import { LOOPBACK_HOST, PORTS, PROJECT_ID } from './addresses';
 import { startEmulators, type EmulatorOptions } from './emulators';
 import { startInboxServer } from './inbox-server';
 import { startMailServer, type InboxMessage } from './mail-server';
 
+async function requestDemoAccount(signal?: AbortSignal): Promise<void> {
+  const url = `http://${LOOPBACK_HOST}:${PORTS.functions}/${PROJECT_ID}/us-central1/createDemoAccount`;
+  const response = await fetch(url, { method: 'POST', signal });
+  if (!response.ok) throw new Error(`POST ${url} answered with status ${response.status}`);
+}
+
 /**
- * Starts the mail server, the inbox and the Firebase emulators, and resolves to a function that
- * stops them. With `host` 0.0.0.0, a phone on the LAN reaches the inbox and the emulators.
+ * Starts the mail server, the inbox and the Firebase emulators, which hold only the demo account.
+ * Resolves to a function that stops them. With `host` 0.0.0.0, a phone on the LAN reaches them.
  */
 export async function startBackend({
   host = LOOPBACK_HOST,
@@ -24,6 +30,7 @@ export async function startBackend({
     stopFunctions.push(await startMailServer((message) => messages.unshift(message)));
     stopFunctions.push(await startInboxServer(host, messages));
     stopFunctions.push(await startEmulators({ host, onOutput, signal }));
+    await requestDemoAccount(signal);
   } catch (error) {
     await stopBackend();
     throw error;

@@ -50,6 +50,7 @@ const BRAND_BITMAPS: Bitmap[] = [
   },
   { size: 512, source: MARK, output: `${ASSET_DIRECTORY}/icons/splash-light.png` },
   { size: 512, source: DARK_MARK, output: `${ASSET_DIRECTORY}/icons/splash-dark.png` },
+  { size: 216, source: MARK, output: 'hosting/logo.png' },
   { size: 48, source: MARK, output: 'dev/browser/favicon.png' },
 ];
 

@@ -1,3 +1,4 @@
+export * from './accounts';
 export * from './cases/case';
 export * from './cases/case-label';
 export * from './cases/draft';
