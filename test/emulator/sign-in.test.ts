@@ -1,6 +1,9 @@
+import * as logger from 'firebase-functions/logger';
 import { getClientIp, requestSignIn } from '../../functions/src/accounts/request-sign-in';
 import { getSignInRecordReference } from '../../functions/src/accounts/sign-in-records';
 import { createAccountServer, EMAIL } from './support/account-server';
+
+jest.mock('firebase-functions/logger');
 
 let server: ReturnType<typeof createAccountServer>;
 
@@ -59,6 +62,18 @@ describe('the e-mail', () => {
 
     expect(await getOutcome(requestSignIn(server, { email: EMAIL }, null))).toEqual({
       reason: 'mail_failed',
+    });
+  });
+
+  test('that the SMTP server rejects is logged without the address', async () => {
+    const fields = { code: 'EENVELOPE', responseCode: 550, rejected: [EMAIL] };
+    server.sendMail.mockRejectedValue(Object.assign(new Error(`550 ${EMAIL} unknown`), fields));
+
+    await getOutcome(requestSignIn(server, { email: EMAIL }, null));
+
+    expect(logger.error).toHaveBeenLastCalledWith('sendMail failed', {
+      code: 'EENVELOPE',
+      responseCode: 550,
     });
   });
 });

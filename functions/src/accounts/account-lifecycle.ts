@@ -64,6 +64,10 @@ export async function findOrCreateAccount(
 
   // Only one request can redeem an address's code, so no other creates this account meanwhile.
   const userId = randomUUID();
-  await getUserReference(firestore, userId).create({ status: 'active', email, createdAt: getNow() });
+  await getUserReference(firestore, userId).create({
+    status: 'active',
+    email,
+    createdAt: getNow(),
+  });
   return userId;
 }

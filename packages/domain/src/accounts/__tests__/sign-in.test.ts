@@ -16,9 +16,12 @@ test.each([
   'a@lab.example b@lab.example',
   'a@lab.example\nb@lab.example',
   'Resident <a@lab.example>',
-  `${'a'.repeat(250)}@lab.example`,
 ])('%j is not exactly one address', (input) => {
   expect(emailSchema.safeParse(input).success).toBe(false);
+});
+
+test('an address longer than 254 characters is refused', () => {
+  expect(emailSchema.safeParse(`${'a'.repeat(243)}@lab.example`).success).toBe(false);
 });
 
 test.each([
