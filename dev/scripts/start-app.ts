@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 import { INBOX_URL, LOOPBACK_HOST, PORTS } from '../backend/addresses';
+import { DEMO_EMAIL } from '../demo/demo-email';
 import { assertServersCanStart } from './prerequisites';
 import { buildPreview, servePreview } from './preview';
 import { PREVIEW_PORT, PREVIEW_URL } from './preview-address';
@@ -13,6 +14,7 @@ function printAddresses(isOpenToLan: boolean) {
   console.log(`
   Preview    ${PREVIEW_URL}
   Inbox      ${INBOX_URL}
+  Demo       sign in as ${DEMO_EMAIL}; the code arrives in the inbox
   Emulators  ${LOOPBACK_HOST}: Auth ${PORTS.auth}, Firestore ${PORTS.firestore}, Functions ${PORTS.functions}
 
   ${isOpenToLan ? 'These ports are open to everyone on your network.' : 'Only this computer can connect; --lan lets a phone in.'}

@@ -4,6 +4,7 @@ import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import { getUserReference, isActiveUser, requireUserId, type Caller } from '../active-user';
 import type { Dependencies } from '../dependencies';
+import { computeHmac } from '../hmac';
 import { getSignInRecordReference } from './sign-in-records';
 
 export type AccountDependencies = Pick<
@@ -57,7 +58,7 @@ export async function findOrCreateAccount(
   dependencies: AccountDependencies,
   email: string,
 ): Promise<string> {
-  const { firestore, getNow } = dependencies;
+  const { firestore, getNow, getHmacKey } = dependencies;
   const [account] = (await firestore.collection('users').where('email', '==', email).get()).docs;
   if (account && isActiveUser(account)) return account.id;
   if (account) await completeDeletion(dependencies, account);
@@ -67,6 +68,7 @@ export async function findOrCreateAccount(
   await getUserReference(firestore, userId).create({
     status: 'active',
     email,
+    emailHmac: computeHmac(getHmacKey(), 'grant-marker', email),
     createdAt: getNow(),
   });
   return userId;

@@ -30,6 +30,12 @@ export async function createActiveUser(firestore: Firestore, fields: object = {}
   const userId = randomUUID();
   await firestore
     .doc(`users/${userId}`)
-    .set({ status: 'active', createdAt: Date.now(), email: createUniqueEmail(), ...fields });
+    .set({
+      status: 'active',
+      createdAt: Date.now(),
+      email: createUniqueEmail(),
+      emailHmac: randomUUID(),
+      ...fields,
+    });
   return userId;
 }
