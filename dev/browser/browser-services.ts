@@ -1,6 +1,7 @@
 import type { DeviceServices } from '@/services/services';
 import { createBrowserFiles } from './browser-files';
 import { browserNetwork } from './browser-network';
+import { createBrowserSound } from './browser-sound';
 import { browserStorage } from './browser-storage';
 import { BrowserDatePicker } from './BrowserDatePicker';
 
@@ -8,7 +9,7 @@ export function createBrowserServices(): DeviceServices {
   return {
     storage: browserStorage,
     haptics: { playPattern: (intent) => navigator.vibrate?.(intent === 'target' ? 1000 : 10) },
-    sound: { playSound() {} },
+    sound: createBrowserSound(),
     network: browserNetwork,
     files: createBrowserFiles(),
     DatePicker: BrowserDatePicker,

@@ -1,13 +1,14 @@
 import { createFakeBackend } from './fake-backend';
 import { createFakeFiles } from './fake-files';
 import { createFakeNetwork } from './fake-network';
+import { createFakeSound } from './fake-sound';
 import { createMemoryStorage } from './memory-storage';
 
 export function createFakeServices() {
   return {
     storage: createMemoryStorage(),
     haptics: { playPattern: jest.fn() },
-    sound: { playSound: jest.fn() },
+    sound: createFakeSound(),
     network: createFakeNetwork(),
     files: createFakeFiles(),
     backend: createFakeBackend(),

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { nativeFiles } from './native-files';
-import { nativeHaptics } from './native-haptics';
+import { createNativeHaptics } from './native-haptics';
 import { createNativeNetwork } from './native-network';
 import { createNativeSound } from './native-sound';
 import { NativeDatePicker } from './NativeDatePicker';
@@ -9,7 +9,7 @@ import type { DeviceServices } from '@/services/services';
 export function createNativeServices(): DeviceServices {
   return {
     storage: AsyncStorage,
-    haptics: nativeHaptics,
+    haptics: createNativeHaptics(),
     sound: createNativeSound(),
     network: createNativeNetwork(),
     files: nativeFiles,

@@ -1,5 +1,5 @@
-import type { CellCode, InputSource, Settings } from '@cytally/domain';
-import { useCallback } from 'react';
+import { CELL_CODES, type CellCode, type InputSource, type Settings } from '@cytally/domain';
+import { useCallback, useEffect } from 'react';
 import { useStores } from './store-hooks';
 import type { FeedbackIntent } from '@/services/haptics-service';
 import { useServices } from '@/services/services';
@@ -12,6 +12,16 @@ export interface FeedbackRequest {
 }
 
 export type GiveFeedback = (request: FeedbackRequest) => void;
+
+const SIGNAL_SOUND_NAMES: SoundName[] = [
+  'click',
+  'rejected',
+  'undone',
+  'hundred',
+  'target',
+  'voice_started',
+  'voice_stopped',
+];
 
 /**
  * The target chime ignores the sound setting because tablets cannot vibrate, and so does voice
@@ -26,16 +36,25 @@ function getSoundName(
   return sounds === 'pitch' && cellCode ? cellCode : 'click';
 }
 
-/** The one place where the haptic and sound settings are applied. */
+/** Applies the haptic and sound settings to each request. Mounting it preloads the sounds. */
 export function useFeedback(): GiveFeedback {
   const { haptics, sound } = useServices();
   const settingsStore = useStores().settings;
+
+  useEffect(() => {
+    const pitchNames = settingsStore.getState().sounds === 'pitch' ? CELL_CODES : [];
+    sound.preloadSounds([...SIGNAL_SOUND_NAMES, ...pitchNames]);
+  }, [sound, settingsStore]);
+
   return useCallback(
     (request) => {
       const settings = settingsStore.getState();
       if (settings.haptics !== 'off') haptics.playPattern(request.intent, settings.haptics);
       const soundName = getSoundName(request, settings.sounds);
-      if (soundName) sound.playSound(soundName);
+      if (!soundName) return;
+      // One recognition result can hold several cells.
+      if (request.source === 'voice') sound.queueSound(soundName);
+      else sound.playSound(soundName);
     },
     [haptics, sound, settingsStore],
   );

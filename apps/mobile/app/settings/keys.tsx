@@ -1,0 +1,1 @@
+export { KeyMapScreen as default } from '@/features/settings/KeyMapScreen';

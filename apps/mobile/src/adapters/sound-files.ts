@@ -1,0 +1,30 @@
+import type { SoundName } from '@/services/sound-service';
+
+/** `npm run sounds` generates the files. */
+export const SOUND_FILES: Record<SoundName, number> = {
+  click: require('../../assets/sounds/click.wav'),
+  undone: require('../../assets/sounds/undone.wav'),
+  rejected: require('../../assets/sounds/rejected.wav'),
+  hundred: require('../../assets/sounds/hundred.wav'),
+  target: require('../../assets/sounds/target.wav'),
+  voice_started: require('../../assets/sounds/voice_started.wav'),
+  voice_stopped: require('../../assets/sounds/voice_stopped.wav'),
+  band: require('../../assets/sounds/band.wav'),
+  basophil: require('../../assets/sounds/basophil.wav'),
+  basophilic_normoblast: require('../../assets/sounds/basophilic_normoblast.wav'),
+  blast: require('../../assets/sounds/blast.wav'),
+  eosinophil: require('../../assets/sounds/eosinophil.wav'),
+  lymphocyte: require('../../assets/sounds/lymphocyte.wav'),
+  megakaryocyte: require('../../assets/sounds/megakaryocyte.wav'),
+  metamyelocyte: require('../../assets/sounds/metamyelocyte.wav'),
+  monocyte: require('../../assets/sounds/monocyte.wav'),
+  myelocyte: require('../../assets/sounds/myelocyte.wav'),
+  nrbc: require('../../assets/sounds/nrbc.wav'),
+  orthochromatic_normoblast: require('../../assets/sounds/orthochromatic_normoblast.wav'),
+  plasma_cell: require('../../assets/sounds/plasma_cell.wav'),
+  polychromatic_normoblast: require('../../assets/sounds/polychromatic_normoblast.wav'),
+  proerythroblast: require('../../assets/sounds/proerythroblast.wav'),
+  promyelocyte: require('../../assets/sounds/promyelocyte.wav'),
+  reactive_lymphocyte: require('../../assets/sounds/reactive_lymphocyte.wav'),
+  segmented_neutrophil: require('../../assets/sounds/segmented_neutrophil.wav'),
+};

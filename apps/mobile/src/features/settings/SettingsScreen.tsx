@@ -1,0 +1,26 @@
+import { AboutSection } from './AboutSection';
+import { CountingSection } from './CountingSection';
+import { PreferenceCard } from './PreferenceCard';
+import { Columns, Screen, Section } from '@/components';
+
+export function SettingsScreen() {
+  return (
+    <Screen header={{ title: 'Settings' }} isWide>
+      <Columns
+        first={
+          <>
+            <Section title="Look and feel">
+              <PreferenceCard />
+            </Section>
+            <CountingSection />
+          </>
+        }
+        second={
+          <>
+            <AboutSection />
+          </>
+        }
+      />
+    </Screen>
+  );
+}

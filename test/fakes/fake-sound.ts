@@ -1,0 +1,5 @@
+/** `playSound` records every sound, queued or not. */
+export function createFakeSound() {
+  const playSound = jest.fn();
+  return { preloadSounds: jest.fn(), playSound, queueSound: playSound };
+}
