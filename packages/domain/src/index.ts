@@ -24,3 +24,4 @@ export * from './statistics/totals';
 export * from './statistics/wbc-input';
 export * from './stored-record';
 export * from './sync';
+export * from './voice';
