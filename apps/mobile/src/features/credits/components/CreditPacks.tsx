@@ -1,0 +1,118 @@
+import { PACK_SIZES, PRODUCT_IDS, type Balance, type ProductId } from '@cytally/domain';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import { useCreditQueues } from '../CreditProvider';
+import type { PurchaseQueue } from '../purchase-queue';
+import { PackPicker } from './PackPicker';
+import { PurchaseNotice } from './PurchaseNotice';
+import { RetryNotice } from './RetryNotice';
+import { Button, Notice, Section, Text } from '@/components';
+import type { AvailableBilling } from '@/services/billing';
+import { useServices } from '@/services/services';
+import { useIsOnline } from '@/stores/use-is-online';
+
+interface CreditPacksProps {
+  userId: string;
+  balance: Balance;
+}
+
+interface PackOfferProps extends CreditPacksProps {
+  billing: AvailableBilling;
+  purchaseQueue: PurchaseQueue;
+}
+
+const DEFAULT_PRODUCT_ID: ProductId = 'credits_30';
+
+function Footnote({ children }: { children: string }) {
+  return (
+    <Text variant="caption" color="neutral" isCentered>
+      {children}
+    </Text>
+  );
+}
+
+function DisabledPacks({ reason }: { reason: string }) {
+  return (
+    <>
+      <PackPicker products={[]} />
+      <Button label="Buy credits" disabled />
+      <Footnote>{reason}</Footnote>
+    </>
+  );
+}
+
+function PackOffer({ userId, balance, billing, purchaseQueue }: PackOfferProps) {
+  const isOnline = useIsOnline();
+  const [chosenId, setChosenId] = useState(DEFAULT_PRODUCT_ID);
+  const purchaseState = useStore(purchaseQueue.store);
+  // The key lacks the user ID, so prices are never persisted: they are the store's current ones.
+  const productQuery = useQuery({
+    queryKey: ['store-products'],
+    queryFn: () => billing.listProducts(PRODUCT_IDS),
+    gcTime: 0,
+    retry: 1,
+  });
+  const purchaseMutation = useMutation({
+    networkMode: 'always',
+    mutationFn: (productId: ProductId) =>
+      purchaseQueue.buyPack(userId, balance.accountToken, productId),
+  });
+
+  const products = productQuery.data ?? [];
+  const selectedId = (products.find(({ productId }) => productId === chosenId) ?? products[0])
+    ?.productId;
+  const isStoreSilent = productQuery.isError || productQuery.data?.length === 0;
+  const showsPurchases = purchaseState.userId === userId && !purchaseMutation.isPending;
+
+  return (
+    <>
+      {showsPurchases &&
+        purchaseState.purchases.map((purchase, index) => (
+          <PurchaseNotice key={index} {...purchase} />
+        ))}
+      <PackPicker
+        products={products}
+        isLoading={productQuery.isLoading}
+        selectedId={selectedId}
+        onSelect={setChosenId}
+      />
+      {isStoreSilent && isOnline && (
+        <RetryNotice message="The store sent no prices." query={productQuery} />
+      )}
+      {purchaseMutation.isError && (
+        <Notice
+          tone="error"
+          message="The store could not complete the purchase. Check your payment method and try again."
+        />
+      )}
+      <Button
+        label={selectedId ? `Buy ${PACK_SIZES[selectedId]} credits` : 'Buy credits'}
+        disabled={!selectedId || !isOnline}
+        isBusy={purchaseMutation.isPending}
+        onPress={() => selectedId && purchaseMutation.mutate(selectedId)}
+      />
+      <Footnote>
+        {isOnline ? 'One-time purchase. No subscription.' : 'Buying needs a connection.'}
+      </Footnote>
+    </>
+  );
+}
+
+function CreditPacksContent(props: CreditPacksProps) {
+  const { billing } = useServices();
+  const { purchaseQueue } = useCreditQueues();
+  if (!billing.isAvailable || !purchaseQueue)
+    return <DisabledPacks reason="Purchases are not available in this version." />;
+  if (!props.balance.availability.stores.includes(billing.store))
+    return <DisabledPacks reason="Purchases are not available at the moment." />;
+  return <PackOffer {...props} billing={billing} purchaseQueue={purchaseQueue} />;
+}
+
+export function CreditPacks(props: CreditPacksProps) {
+  return (
+    <Section title="Credit packs">
+      <CreditPacksContent {...props} />
+    </Section>
+  );
+}

@@ -1,0 +1,30 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactNode } from 'react';
+import { Icon, ListGroup, ListRow, type IconGlyph } from '@/components';
+
+interface DisclosureRowProps {
+  icon: IconGlyph;
+  title: string;
+  subtitle: string;
+  /** Shown below the row while it is expanded. */
+  children: ReactNode;
+}
+
+export function DisclosureRow({ children, ...rowProps }: DisclosureRowProps) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          {...rowProps}
+          aria-expanded={isExpanded}
+          hasChevron={false}
+          trailing={<Icon glyph={isExpanded ? ChevronUp : ChevronDown} color="neutral" />}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      </ListGroup>
+      {isExpanded && children}
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import { InsightSection } from './InsightSection';
+import { ListGroup, Skeleton } from '@/components';
+
+const SECTION_NAMES = ['summary', 'interpretations', 'followUps'] as const;
+
+export function InsightSkeleton() {
+  return (
+    <ListGroup>
+      {SECTION_NAMES.map((name) => (
+        <InsightSection key={name} name={name}>
+          <Skeleton />
+          <Skeleton width="70%" />
+        </InsightSection>
+      ))}
+    </ListGroup>
+  );
+}

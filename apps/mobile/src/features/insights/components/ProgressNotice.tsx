@@ -1,0 +1,76 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useStore } from 'zustand';
+import type { InsightProgress } from '../case-insights';
+import type { InsightEngine } from '../insight-engine';
+import { FAILURE_MESSAGES, getRefusalMessage } from '../insight-messages';
+import { Button, Notice, useAnnouncement } from '@/components';
+import { useIsOnline } from '@/stores/use-is-online';
+
+interface ProgressNoticeProps {
+  progress: InsightProgress;
+  queue: InsightEngine['queue'];
+}
+
+export function ProgressNotice({ progress, queue }: ProgressNoticeProps) {
+  const isOnline = useIsOnline();
+  const isServerUnreachable = useStore(queue.status, (state) => state.isServerUnreachable);
+  useAnnouncement(progress.status === 'queued' && !isOnline ? 'Insight pending' : null);
+
+  function renderButton(label: string, onPress: () => void) {
+    return <Button label={label} variant="outline" isCompact onPress={onPress} />;
+  }
+
+  switch (progress.status) {
+    case 'queued':
+      return (
+        <Notice
+          tone="warning"
+          icon={Clock}
+          title="Pending"
+          message={
+            isOnline && !isServerUnreachable
+              ? 'Your request is next in line. No credit has been spent yet.'
+              : 'Your request is saved and will be sent once you are connected. No credit is spent until then.'
+          }
+          actions={renderButton('Cancel request', () =>
+            queue.discardRequest(progress.request.requestId),
+          )}
+        />
+      );
+    case 'running':
+      return isOnline && !isServerUnreachable ? (
+        <Notice
+          tone="accent"
+          icon={Sparkles}
+          title="Reviewing the count"
+          message="This usually takes under a minute. You can leave this screen; the insight is saved with the case."
+        />
+      ) : (
+        <Notice
+          tone="warning"
+          icon={Clock}
+          title="Waiting for the result"
+          message="The connection was lost. Cytally keeps checking, and you will not be charged twice."
+          actions={isOnline && renderButton('Check now', queue.run)}
+        />
+      );
+    case 'refused':
+      return (
+        <Notice
+          tone="error"
+          title="Not generated"
+          message={`${getRefusalMessage(progress.request.refusalReason)} No credit was spent.`}
+          actions={renderButton('Dismiss', () => queue.discardRequest(progress.request.requestId))}
+        />
+      );
+    case 'failed':
+      return (
+        <Notice
+          tone="error"
+          title="Insight failed"
+          message={`${FAILURE_MESSAGES[progress.insight.failureReason]} Your credit was refunded.`}
+        />
+      );
+  }
+}

@@ -1,0 +1,85 @@
+import { formatCellCount, getCaseLabel, getTotal, PANEL_LABELS } from '@cytally/domain';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { isBasedOnEarlierCount, isInProgress } from '../case-insights';
+import { BlockerAction } from '../components/BlockerAction';
+import { BlockerNotice } from '../components/BlockerNotice';
+import { GenerateButton } from '../components/GenerateButton';
+import { InsightDisclaimer } from '../components/InsightDisclaimer';
+import { InsightList } from '../components/InsightList';
+import { InsightPreview } from '../components/InsightPreview';
+import { InsightSkeleton } from '../components/InsightSkeleton';
+import { ProgressNotice } from '../components/ProgressNotice';
+import { RequestDetails } from '../components/RequestDetails';
+import { useCaseInsights } from '../insight-hooks';
+import { getInsightBlocker } from '../insight-requirements';
+import { useInsightContext } from '../InsightProvider';
+import { Columns, Screen, Text, useAnnouncement } from '@/components';
+import { useBalanceQuery } from '@/features/credits/balance-query';
+import { CaseRoute } from '@/features/routing/CaseRoute';
+import type { CaseEntry } from '@/stores/case-store';
+import { useStores, useUser } from '@/stores/store-hooks';
+
+const TITLE = 'AI insight';
+
+function CaseInsight({ entry }: { entry: CaseEntry }) {
+  const { savedCase } = entry;
+  const { environment } = useStores();
+  const { store, engine } = useInsightContext();
+  const userId = useUser()?.id;
+  const balance = useBalanceQuery().data;
+  const isStoreLoaded = useStore(store, (state) => state.isLoaded);
+  const { doneInsights, progress } = useCaseInsights(savedCase.id);
+
+  const [latestInsight] = doneInsights;
+  const hasCurrentInsight = !!latestInsight && !isBasedOnEarlierCount(latestInsight, savedCase);
+  const isRunning = progress?.status === 'running';
+  const now = environment.getNow();
+  const blocker = isInProgress(progress)
+    ? null
+    : getInsightBlocker({ hasServer: engine !== null, userId, entry, balance, now });
+  useAnnouncement(hasCurrentInsight && !progress ? 'Insight ready' : null);
+
+  function renderFooter() {
+    // Nothing needs doing when the insight is up to date and another cannot be requested.
+    if (blocker) return !hasCurrentInsight && <BlockerAction blocker={blocker} entry={entry} />;
+    return (
+      <GenerateButton
+        progress={progress}
+        isRepeat={hasCurrentInsight}
+        isLoading={!isStoreLoaded}
+        onGenerate={() => userId && void engine?.queue.requestInsight(userId, savedCase)}
+      />
+    );
+  }
+
+  return (
+    <Screen isWide header={{ title: TITLE }} footer={renderFooter()}>
+      <InsightDisclaimer />
+      <View accessible>
+        <Text variant="heading">{getCaseLabel(savedCase)}</Text>
+        <Text variant="caption" color="neutral">
+          {PANEL_LABELS[savedCase.panel]} · {formatCellCount(getTotal(savedCase.counts))}
+        </Text>
+      </View>
+      <Columns
+        first={
+          <>
+            {progress && engine && <ProgressNotice progress={progress} queue={engine.queue} />}
+            {blocker && !hasCurrentInsight && (
+              <BlockerNotice blocker={blocker} savedCase={savedCase} balance={balance} />
+            )}
+            {isRunning && <InsightSkeleton />}
+            {!isRunning && !latestInsight && <InsightPreview />}
+            <InsightList insights={doneInsights} savedCase={savedCase} />
+          </>
+        }
+        second={<RequestDetails savedCase={savedCase} balance={balance} />}
+      />
+    </Screen>
+  );
+}
+
+export function InsightScreen() {
+  return <CaseRoute title={TITLE}>{(entry) => <CaseInsight entry={entry} />}</CaseRoute>;
+}

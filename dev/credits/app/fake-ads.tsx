@@ -1,0 +1,19 @@
+import type { AdService } from '@/services/ad-service';
+import { randomUUID } from 'expo-crypto';
+import { createFakeRewardToken } from '../fake-tokens';
+import { FakeBanner } from './FakeBanner';
+import { FakeRewardedAd, type FakeAdOutcome } from './FakeRewardedAd';
+import { showSystemSheet } from './system-sheet';
+
+export const fakeAds: AdService = {
+  isAvailable: true,
+  Banner: FakeBanner,
+  async showRewardedAd() {
+    const status = await showSystemSheet<FakeAdOutcome>((close) => (
+      <FakeRewardedAd onClose={close} />
+    ));
+    if (status === 'failed') throw new Error('The fake ad was told to fail');
+    if (status === 'canceled') return { status };
+    return { status, rewardToken: createFakeRewardToken(randomUUID()) };
+  },
+};
