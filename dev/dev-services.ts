@@ -1,6 +1,8 @@
 import type { DeviceServices, Services } from '@/services/services';
 import { Platform } from 'react-native';
 import { loadDevBackend } from './dev-backend';
+import { fakeAds } from './credits/app/fake-ads';
+import { createFakeBilling } from './credits/app/fake-billing';
 
 // Dynamic imports: a native adapter throws when it is evaluated in a browser.
 async function loadDeviceServices(): Promise<DeviceServices> {
@@ -12,8 +14,11 @@ async function loadDeviceServices(): Promise<DeviceServices> {
 }
 
 export async function loadDevServices(): Promise<Services> {
+  const deviceServices = await loadDeviceServices();
   return {
-    ...(await loadDeviceServices()),
+    ...deviceServices,
     backend: await loadDevBackend(),
+    ads: fakeAds,
+    billing: createFakeBilling(deviceServices.storage),
   };
 }

@@ -2,6 +2,7 @@ import { ApplicationRoot } from '@/ApplicationRoot';
 import { registerRootComponent } from 'expo';
 import { Suspense, use } from 'react';
 import { loadDevServices } from './dev-services';
+import { SystemSheetHost } from './credits/app/system-sheet';
 
 const servicesPromise = loadDevServices();
 
@@ -13,6 +14,7 @@ registerRootComponent(function CytallyDev() {
   return (
     <Suspense>
       <DevApplication />
+      <SystemSheetHost />
     </Suspense>
   );
 });

@@ -3,10 +3,13 @@ import { createConfiguredBackend } from '@/adapters/firebase/configured-backend'
 import { createNativeServices } from '@/adapters/native-services';
 import { ApplicationRoot } from '@/ApplicationRoot';
 import type { Services } from '@/services/services';
+import { unavailableAds, unavailableBilling } from '@/adapters/unavailable-services';
 
 const services: Services = {
   ...createNativeServices(),
   backend: createConfiguredBackend(),
+  ads: unavailableAds,
+  billing: unavailableBilling,
 };
 
 registerRootComponent(function Cytally() {

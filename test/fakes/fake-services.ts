@@ -3,6 +3,7 @@ import { createFakeFiles } from './fake-files';
 import { createFakeNetwork } from './fake-network';
 import { createFakeSound } from './fake-sound';
 import { createMemoryStorage } from './memory-storage';
+import { unavailableAds, unavailableBilling } from '@/adapters/unavailable-services';
 
 export function createFakeServices() {
   return {
@@ -12,6 +13,8 @@ export function createFakeServices() {
     network: createFakeNetwork(),
     files: createFakeFiles(),
     backend: createFakeBackend(),
+    ads: unavailableAds,
+    billing: unavailableBilling,
     DatePicker: jest.fn(() => null),
   };
 }

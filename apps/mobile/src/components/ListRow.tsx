@@ -8,7 +8,7 @@ import { sizes, spacing, type ContentColor } from '@/theme';
 
 interface ListRowProps extends Pick<
   TouchableProps,
-  'onPress' | 'disabled' | 'testID' | 'role' | 'aria-checked' | 'aria-label'
+  'onPress' | 'disabled' | 'testID' | 'role' | 'aria-checked' | 'aria-expanded' | 'aria-label'
 > {
   title: string;
   subtitle?: string;

@@ -6,6 +6,8 @@ import type { HapticsService } from './haptics-service';
 import type { KeyValueStorage } from './key-value-storage';
 import type { NetworkService } from './network-service';
 import type { SoundService } from './sound-service';
+import type { AdService } from './ad-service';
+import type { Billing } from './billing';
 
 /** The services that depend on the device: native on a phone, and browser ones in the preview. */
 export interface DeviceServices {
@@ -21,6 +23,8 @@ export interface DeviceServices {
 export interface Services extends DeviceServices {
   /** Null when no Firebase project is configured. */
   backend: Backend | null;
+  ads: AdService;
+  billing: Billing;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -10,6 +10,8 @@ import { UnreadableRecordsNotice } from '@/features/cases/components/UnreadableR
 import { RECENT_CASE_COUNT } from '@/stores/case-store';
 import { useCases, useStores } from '@/stores/store-hooks';
 import { useOpenDrafts } from '@/stores/use-open-drafts';
+import { AdBanner } from '@/features/credits/components/AdBanner';
+import { CreditBalanceRow } from '@/features/credits/components/CreditBalanceRow';
 
 export function HomeScreen() {
   const recentEntries = useCases(useShallow((state) => state.entries.slice(0, RECENT_CASE_COUNT)));
@@ -64,6 +66,8 @@ export function HomeScreen() {
           </ListGroup>
         )}
       </Section>
+      <CreditBalanceRow />
+      <AdBanner />
     </Screen>
   );
 }

@@ -15,6 +15,8 @@ import { useServices } from '@/services/services';
 import { loadStores, type Stores } from '@/stores/load-stores';
 import { StoresContext } from '@/stores/store-hooks';
 import { fontAssets } from '@/theme';
+import { CreditProvider } from '@/features/credits/CreditProvider';
+import { InsightProvider } from '@/features/insights/InsightProvider';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -58,7 +60,11 @@ export function RootLayout() {
             <SyncProvider>
               <ThemeRoot>
                 <ToastProvider>
-                  <RootStack />
+                  <CreditProvider>
+                    <InsightProvider>
+                      <RootStack />
+                    </InsightProvider>
+                  </CreditProvider>
                 </ToastProvider>
               </ThemeRoot>
             </SyncProvider>

@@ -15,6 +15,7 @@ import { useOpenDrafts } from '@/stores/use-open-drafts';
 import { CaseActions } from '../components/CaseActions';
 import { CaseFactsCard } from '../components/CaseFactsCard';
 import { DraftCard } from '../components/DraftCard';
+import { CaseInsightsSection } from '@/features/insights/components/CaseInsightsSection';
 
 const TITLE = 'Case';
 
@@ -77,6 +78,7 @@ function CaseDetail({ entry }: { entry: CaseEntry }) {
         second={
           <>
             <ResultTable differential={differential} target={savedCase.target} />
+            <CaseInsightsSection savedCase={savedCase} />
             <CaseActions entry={entry} />
           </>
         }

@@ -15,6 +15,7 @@ import { CaseListItem } from '../components/CaseListItem';
 import { DraftCard } from '../components/DraftCard';
 import { NoCasesState } from '../components/NoCasesState';
 import { UnreadableRecordsNotice } from '../components/UnreadableRecordsNotice';
+import { AdBanner } from '@/features/credits/components/AdBanner';
 
 function formatMatchCount(matchCount: number, isFullyLoaded: boolean): string {
   const text = matchCount === 1 ? '1 case' : `${formatInteger(matchCount)} cases`;
@@ -92,6 +93,7 @@ export function CaseListScreen() {
           </View>
         }
       />
+      <AdBanner />
     </Screen>
   );
 }
