@@ -1,4 +1,4 @@
-import getBetaQuantile from '@stdlib/stats-base-dists-beta-quantile';
+import { getLowerBinomialLimit } from './binomial-limit';
 import { NO_VALUE } from './rounding';
 
 /** Unrounded limits in percent. */
@@ -7,15 +7,12 @@ export interface Interval {
   upper: number;
 }
 
-const TAIL_PROBABILITY = 0.025;
-
 /** The exact binomial (Clopper-Pearson) 95% interval. Null when `total` is 0. */
 export function getInterval(count: number, total: number): Interval | null {
   if (total === 0) return null;
-  // The beta quantile is NaN when a shape parameter is 0, so both ends are explicit.
-  const lower = count === 0 ? 0 : getBetaQuantile(TAIL_PROBABILITY, count, total - count + 1);
-  const upper =
-    count === total ? 1 : getBetaQuantile(1 - TAIL_PROBABILITY, count + 1, total - count);
+  const lower = getLowerBinomialLimit(count, total);
+  // The upper limit of a cell type mirrors the lower limit of all the other cells.
+  const upper = 1 - getLowerBinomialLimit(total - count, total);
   return { lower: lower * 100, upper: upper * 100 };
 }
 
