@@ -1,0 +1,77 @@
+import { buildReport, type SavedCase } from '@cytally/domain';
+import { useState } from 'react';
+import { CopyTextButton } from './CopyTextButton';
+import { createReportFile } from './create-export-file';
+import { ExportActions } from './ExportActions';
+import { InsightToggle } from './InsightToggle';
+import { NotesToggle } from './NotesToggle';
+import { FilePreview } from './preview/FilePreview';
+import { useFileExport } from './use-file-export';
+import { useReportInsight } from './use-report-insight';
+import { Columns, ListGroup, Screen, SegmentedControl, type Segment } from '@/components';
+import { CaseRoute } from '@/features/routing/CaseRoute';
+import type { ExportFormat } from '@/services/file-service';
+import { useServices } from '@/services/services';
+
+const TITLE = 'Export';
+
+const FORMAT_SEGMENTS: Segment<ExportFormat>[] = [
+  { value: 'pdf', label: 'PDF report', testID: 'format-pdf' },
+  { value: 'csv', label: 'CSV table', testID: 'format-csv' },
+];
+
+function CaseExport({ savedCase }: { savedCase: SavedCase }) {
+  const { files } = useServices();
+  const [format, setFormat] = useState<ExportFormat>('pdf');
+  const [includesNotes, setIncludesNotes] = useState(true);
+  // Model output enters a filed report only when the user asks for it.
+  const [includesInsight, setIncludesInsight] = useState(false);
+  const insight = useReportInsight(savedCase);
+  const report = buildReport(savedCase, {
+    includesNotes,
+    insight: includesInsight ? insight : null,
+  });
+  const { status, startExport, clearProblem } = useFileExport(() =>
+    createReportFile(files, report, format),
+  );
+
+  function selectFormat(nextFormat: ExportFormat) {
+    setFormat(nextFormat);
+    clearProblem();
+  }
+
+  const options = (
+    <>
+      <SegmentedControl
+        label="File format"
+        segments={FORMAT_SEGMENTS}
+        value={format}
+        onChange={selectFormat}
+      />
+      <ListGroup>
+        <NotesToggle
+          hasNotes={savedCase.notes !== ''}
+          isOn={includesNotes}
+          onToggle={setIncludesNotes}
+        />
+        <InsightToggle insight={insight} isOn={includesInsight} onToggle={setIncludesInsight} />
+      </ListGroup>
+    </>
+  );
+
+  return (
+    <Screen
+      isWide
+      header={{ title: TITLE, actions: <CopyTextButton report={report} /> }}
+      footer={<ExportActions format={format} status={status} onExport={startExport} />}
+    >
+      <Columns first={options} second={<FilePreview report={report} format={format} />} />
+    </Screen>
+  );
+}
+
+export function ExportScreen() {
+  return (
+    <CaseRoute title={TITLE}>{({ savedCase }) => <CaseExport savedCase={savedCase} />}</CaseRoute>
+  );
+}
