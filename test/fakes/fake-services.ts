@@ -2,6 +2,7 @@ import { createFakeBackend } from './fake-backend';
 import { createFakeFiles } from './fake-files';
 import { createFakeNetwork } from './fake-network';
 import { createFakeSound } from './fake-sound';
+import { createFakeSpeech } from './fake-speech';
 import { createMemoryStorage } from './memory-storage';
 import { unavailableAds, unavailableBilling } from '@/adapters/unavailable-services';
 
@@ -10,6 +11,7 @@ export function createFakeServices() {
     storage: createMemoryStorage(),
     haptics: { playPattern: jest.fn() },
     sound: createFakeSound(),
+    speech: createFakeSpeech(),
     network: createFakeNetwork(),
     files: createFakeFiles(),
     backend: createFakeBackend(),

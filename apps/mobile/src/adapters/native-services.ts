@@ -3,6 +3,7 @@ import { nativeFiles } from './native-files';
 import { createNativeHaptics } from './native-haptics';
 import { createNativeNetwork } from './native-network';
 import { createNativeSound } from './native-sound';
+import { createNativeSpeech } from './native-speech';
 import { NativeDatePicker } from './NativeDatePicker';
 import type { DeviceServices } from '@/services/services';
 
@@ -11,6 +12,7 @@ export function createNativeServices(): DeviceServices {
     storage: AsyncStorage,
     haptics: createNativeHaptics(),
     sound: createNativeSound(),
+    speech: createNativeSpeech(),
     network: createNativeNetwork(),
     files: nativeFiles,
     DatePicker: NativeDatePicker,

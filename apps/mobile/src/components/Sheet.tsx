@@ -12,6 +12,8 @@ interface SheetProps {
   title: string;
   /** Called by the backdrop and the Android back button. */
   onDismiss: () => void;
+  /** Called when the closing animation has ended. */
+  onHidden?: () => void;
   /** Buttons, fixed below the scrolling content. */
   actions?: ReactNode;
   /**
@@ -28,6 +30,7 @@ export function Sheet({
   isVisible,
   title,
   onDismiss,
+  onHidden,
   actions,
   isInline,
   testID,
@@ -59,6 +62,7 @@ export function Sheet({
       backdropTransitionOutTiming={durationsMs.exit}
       onBackdropPress={onDismiss}
       onBackButtonPress={onDismiss}
+      onModalHide={onHidden}
       style={[styles.modal, { paddingTop: insets.top + spacing.lg }]}
     >
       <View

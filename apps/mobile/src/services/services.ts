@@ -6,6 +6,7 @@ import type { HapticsService } from './haptics-service';
 import type { KeyValueStorage } from './key-value-storage';
 import type { NetworkService } from './network-service';
 import type { SoundService } from './sound-service';
+import type { SpeechService } from './speech-service';
 import type { AdService } from './ad-service';
 import type { Billing } from './billing';
 
@@ -14,6 +15,7 @@ export interface DeviceServices {
   storage: KeyValueStorage;
   haptics: HapticsService;
   sound: SoundService;
+  speech: SpeechService;
   network: NetworkService;
   files: FileService;
   DatePicker: DatePicker;

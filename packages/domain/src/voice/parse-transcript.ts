@@ -24,6 +24,8 @@ export interface VoicePhrase {
   candidates?: readonly CellCode[];
   /** True if a cell name directly after this phrase counts nothing. */
   blocksNextCell?: boolean;
+  /** True if the next word could change what this phrase means, or be blocked by it. */
+  isExtendable?: boolean;
 }
 
 function rejectWords(words: string[], reason: VoiceRejectionReason): VoicePhrase {
@@ -46,8 +48,12 @@ function resolveMeaning(words: string[], meaning: AliasMeaning | null, panel: Pa
 }
 
 /** Returns the longest alias of any panel that begins at `startIndex`, or else one unmatched word. */
-export function matchPhrase(words: string[], startIndex: number, { panel, locale }: VoiceContext) {
-  const { meanings, maxKeyLength } = getAliasIndex(locale);
+export function matchPhrase(
+  words: string[],
+  startIndex: number,
+  { panel, locale }: VoiceContext,
+): VoicePhrase {
+  const { meanings, extendableKeys, maxKeyLength } = getAliasIndex(locale);
   let longestMeaning: AliasMeaning | null = null;
   let endIndex = startIndex + 1;
   let key = '';
@@ -58,7 +64,9 @@ export function matchPhrase(words: string[], startIndex: number, { panel, locale
     longestMeaning = meaning;
     endIndex = index + 1;
   }
-  return resolveMeaning(words.slice(startIndex, endIndex), longestMeaning, panel);
+  const phrase = resolveMeaning(words.slice(startIndex, endIndex), longestMeaning, panel);
+  const isExtendable = phrase.blocksNextCell || extendableKeys.has(phrase.words.join(''));
+  return { ...phrase, isExtendable };
 }
 
 /** Joins `phrase` to the blocking phrase before it, so that the two make one rejection. */
@@ -69,6 +77,7 @@ function mergeIntoRejection(blockingPhrase: VoicePhrase, phrase: VoicePhrase): V
     ...rejectWords(words, candidates ? 'ambiguous' : 'unrecognized'),
     candidates,
     blocksNextCell: phrase.blocksNextCell,
+    isExtendable: phrase.isExtendable,
   };
 }
 

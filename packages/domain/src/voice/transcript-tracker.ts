@@ -1,4 +1,3 @@
-import { getAliasIndex } from './alias-index';
 import { alignTranscript, listWords, type VoiceRevision } from './align-transcript';
 import { parsePhrases, type VoiceContext, type VoicePhrase } from './parse-transcript';
 import { splitWords } from './split-words';
@@ -46,10 +45,6 @@ function parsePendingPhrases({ pendingWords }: TranscriptTracker, context: Voice
   );
 }
 
-function isExtendable(phrase: VoicePhrase, { locale }: VoiceContext): boolean {
-  return !!phrase.blocksNextCell || getAliasIndex(locale).extendableKeys.has(phrase.words.join(''));
-}
-
 /** Returns each pending phrase with the time from which it may be committed. */
 function schedulePhrases(tracker: TranscriptTracker, context: VoiceContext) {
   const phrases = parsePendingPhrases(tracker, context);
@@ -59,7 +54,7 @@ function schedulePhrases(tracker: TranscriptTracker, context: VoiceContext) {
     // The following word can still be revised into the rest of a compound name.
     const decidingWord = tracker.pendingWords[endIndex] ?? tracker.pendingWords.at(-1);
     const isClosedByNextPhrase = phrases[index + 1] && !phrases[index + 1]?.blocksNextCell;
-    const isOpen = isExtendable(phrase, context) && !isClosedByNextPhrase;
+    const isOpen = phrase.isExtendable && !isClosedByNextPhrase;
     const timeoutMs = isOpen ? EXTENDED_TIMEOUT_MS : STABILITY_TIMEOUT_MS;
     return { phrase, dueAt: (decidingWord?.receivedAt ?? 0) + timeoutMs };
   });
@@ -108,7 +103,7 @@ export function endUtterance(tracker: TranscriptTracker, context: VoiceContext):
 function commitFinalResult(tracker: TranscriptTracker, context: VoiceContext): TrackerUpdate {
   const phrases = parsePendingPhrases(tracker, context);
   const lastPhrase = phrases.at(-1);
-  if (!lastPhrase || !isExtendable(lastPhrase, context)) return endUtterance(tracker, context);
+  if (!lastPhrase?.isExtendable) return endUtterance(tracker, context);
   const pendingWords = tracker.pendingWords.slice(-lastPhrase.words.length);
   return {
     tracker: { ...EMPTY_TRACKER, pendingWords, carriedWords: lastPhrase.words },

@@ -1,6 +1,11 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { VoiceControl } from '@/features/voice/VoiceControl';
 import { TILE_GAP } from '../layout/counter-layout';
-import { selectIsTargetSheetOpen, useCountState } from '../session/session-context';
+import {
+  selectIsTargetSheetOpen,
+  useCountSession,
+  useCountState,
+} from '../session/session-context';
 import { UndoButton } from './UndoButton';
 
 interface CounterControlsProps {
@@ -8,10 +13,12 @@ interface CounterControlsProps {
 }
 
 export function CounterControls({ style }: CounterControlsProps) {
+  const session = useCountSession();
   const isCovered = useCountState(selectIsTargetSheetOpen);
   return (
     <View style={[styles.controls, style]}>
       <UndoButton testID={isCovered ? undefined : 'undo-event'} style={styles.control} />
+      <VoiceControl target={session} style={styles.control} />
     </View>
   );
 }

@@ -1,0 +1,74 @@
+import type {
+  SpeechListener,
+  SpeechPermission,
+  SpeechService,
+  SpeechSupport,
+} from '@/services/speech-service';
+
+/** In localStorage, this key makes the preview imitate a device on which voice cannot just start. */
+export const SPEECH_STATE_KEY = 'cytally-dev-speech';
+export type DevSpeechState = SpeechPermission | SpeechSupport['type'];
+
+const INTERRUPTION_COMMAND = '!call';
+const FIELD_HEIGHT = 14;
+
+function readState(): string | null {
+  return localStorage.getItem(SPEECH_STATE_KEY);
+}
+
+/** Adds a text field to the dead space beside the voice toggle, where it covers nothing. */
+function showSpeechField(listener: SpeechListener): HTMLElement {
+  const toggle = document.querySelector('[data-testid="voice-toggle"]');
+  const isToggleInHeader = (toggle?.getBoundingClientRect().top ?? 0) < window.innerHeight / 2;
+  const field = document.createElement('input');
+  field.ariaLabel = 'Heard speech';
+  field.placeholder = 'Dev: type a word, Enter';
+  field.style.cssText = `
+    position: absolute; ${isToggleInHeader ? 'top' : 'bottom'}: 100%; left: 0; width: 100%;
+    height: ${FIELD_HEIGHT}px; box-sizing: border-box; padding: 0 6px; border: 0; border-radius: 4px;
+    font: 11px monospace; background: #fde68a; color: #000;`;
+  field.addEventListener('keydown', (event) => {
+    // On a phone, keys typed in a field never reach the Counter.
+    event.stopPropagation();
+    if (event.key !== 'Enter') return;
+    const transcript = field.value;
+    field.value = '';
+    if (transcript === INTERRUPTION_COMMAND) return listener.onFailure('interrupted');
+    listener.onResult({ transcript, isFinal: false });
+    // The transcript may have been "stop", which removes the field.
+    if (field.isConnected) listener.onResult({ transcript: '', isFinal: true });
+  });
+  toggle?.parentElement?.append(field);
+  return field;
+}
+
+/** The preview has no recognizer: what is typed in the dev field counts as heard. */
+export const browserSpeech: SpeechService = {
+  async getSupport(locale) {
+    const state = readState();
+    const isLimited =
+      state === 'network_only' || state === 'language_missing' || state === 'unavailable';
+    return { type: isLimited ? state : 'on_device', locale };
+  },
+  async getPermission() {
+    const state = readState();
+    return state === 'undetermined' || state === 'denied' ? state : 'granted';
+  },
+  async requestPermission() {
+    localStorage.removeItem(SPEECH_STATE_KEY);
+    return true;
+  },
+  /** Imitates a user who grants the permission and returns to the app. */
+  async openPermissionSettings() {
+    localStorage.removeItem(SPEECH_STATE_KEY);
+    document.dispatchEvent(new Event('visibilitychange'));
+  },
+  async installLanguage() {
+    localStorage.removeItem(SPEECH_STATE_KEY);
+  },
+  startListening(_recognizer, listener) {
+    const field = showSpeechField(listener);
+    listener.onStart();
+    return () => field.remove();
+  },
+};

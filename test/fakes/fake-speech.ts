@@ -1,0 +1,36 @@
+import type { SpeechFailure, SpeechListener } from '@/services/speech-service';
+
+/** A recognizer that hears scripted words. Set `device` before voice is turned on. */
+export function createFakeSpeech() {
+  let listener: SpeechListener | null = null;
+  const device = { support: 'on_device', permission: 'granted', grantsRequest: true };
+  return {
+    device,
+    getSupport: async (locale: string) => ({ type: device.support, locale }),
+    getPermission: async () => device.permission,
+    requestPermission: jest.fn(async () => {
+      device.permission = device.grantsRequest ? 'granted' : 'denied';
+      return device.grantsRequest;
+    }),
+    openPermissionSettings: jest.fn(async () => {}),
+    installLanguage: jest.fn(async () => {}),
+    startListening: jest.fn((_recognizer: object, nextListener: SpeechListener) => {
+      listener = nextListener;
+      listener.onStart();
+      return () => void (listener = null);
+    }),
+    isListening: () => listener !== null,
+    /** One complete utterance, followed by a pause. */
+    sayWords(transcript: string) {
+      listener?.onResult({ transcript, isFinal: true });
+      listener?.onResult({ transcript: '', isFinal: true });
+    },
+    /** An interim result, which stays pending until it has been stable. */
+    startSayingWords(transcript: string) {
+      listener?.onResult({ transcript, isFinal: false });
+    },
+    failRecognition(failure: SpeechFailure) {
+      listener?.onFailure(failure);
+    },
+  };
+}
