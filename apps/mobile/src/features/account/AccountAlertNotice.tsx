@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import { useAccountAlert, useAccountSession } from './account-context';
+import { Button, Notice } from '@/components';
+
+export function AccountAlertNotice() {
+  const session = useAccountSession();
+  const alert = useAccountAlert();
+
+  if (alert === null) return null;
+  if (alert === 'accountDeleted') {
+    return (
+      <Notice
+        title="Your account has been deleted"
+        message="You’re signed out. Your cases are still on this device, where anyone who uses it can see them."
+        actions={<Button label="OK" variant="outline" isCompact onPress={session?.dismissAlert} />}
+      />
+    );
+  }
+  return (
+    <Notice
+      tone="warning"
+      title="Sign in again to keep syncing"
+      message="Your session has ended. You can keep counting: new cases wait on this device."
+      actions={
+        <Button
+          label="Sign in again"
+          variant="outline"
+          isCompact
+          onPress={() => router.navigate('/sign-in')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,4 @@
+export interface AccountSheetProps {
+  isVisible: boolean;
+  onClose: () => void;
+}
