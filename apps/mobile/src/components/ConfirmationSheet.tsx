@@ -11,6 +11,10 @@ interface ConfirmationSheetProps {
   confirmLabel: string;
   isDestructive?: boolean;
   isBusy?: boolean;
+  /** The children give the reason. */
+  isConfirmDisabled?: boolean;
+  /** For an action that is under way and cannot be stopped. */
+  isCancelDisabled?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
   children?: ReactNode;
@@ -23,6 +27,8 @@ export function ConfirmationSheet({
   confirmLabel,
   isDestructive,
   isBusy,
+  isConfirmDisabled,
+  isCancelDisabled,
   onConfirm,
   onCancel,
   children,
@@ -31,16 +37,17 @@ export function ConfirmationSheet({
     <Sheet
       isVisible={isVisible}
       title={title}
-      onDismiss={onCancel}
+      onDismiss={() => !isCancelDisabled && onCancel()}
       actions={
         <>
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
             isBusy={isBusy}
+            disabled={isConfirmDisabled}
             onPress={onConfirm}
           />
-          <Button label="Cancel" variant="outline" onPress={onCancel} />
+          <Button label="Cancel" variant="outline" disabled={isCancelDisabled} onPress={onCancel} />
         </>
       }
     >

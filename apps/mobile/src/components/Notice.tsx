@@ -10,7 +10,7 @@ import { Text } from './Text';
 import { useAnnouncement } from './use-announcement';
 import { radii, spacing, useTheme, type Tone } from '@/theme';
 
-interface NoticeProps {
+export interface NoticeProps {
   message: string;
   title?: string;
   tone?: Tone;

@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { formatInteger } from '../statistics/wbc-input';
 import type { SavedCase } from './case';
 
 /** "Case yyyy-mm-dd-n" on the local date of `now`, with n above every n used on that date. */
@@ -12,6 +13,10 @@ export function getNextAutoLabel(now: number, usedLabels: readonly string[]): st
 
 export function getCaseLabel(savedCase: Pick<SavedCase, 'identifier' | 'autoLabel'>): string {
   return savedCase.identifier || savedCase.autoLabel;
+}
+
+export function formatCaseCount(caseCount: number): string {
+  return caseCount === 1 ? '1 case' : `${formatInteger(caseCount)} cases`;
 }
 
 /** Distinguishes cases to which two offline devices gave the same auto label. */

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import { useShallow } from 'zustand/shallow';
 import { Button, IconButton, ListGroup, Screen, Section } from '@/components';
+import { AccountAlertNotice } from '@/features/account/AccountAlertNotice';
 import { CaseRow } from '@/features/cases/components/CaseRow';
 import { DraftCard } from '@/features/cases/components/DraftCard';
 import { NoCasesState } from '@/features/cases/components/NoCasesState';
@@ -41,6 +42,7 @@ export function HomeScreen() {
         />
       }
     >
+      <AccountAlertNotice />
       <UnreadableRecordsNotice />
       {openDrafts.map((draft) => (
         <DraftCard key={draft.id} draft={draft} />

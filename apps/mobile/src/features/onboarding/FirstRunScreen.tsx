@@ -1,10 +1,12 @@
 import type { CellCode } from '@cytally/domain';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PROFESSIONAL_USE_DISCLAIMER } from './disclaimer';
 import { Button, CellImage, ListGroup, Row, Screen, Text, ToggleRow } from '@/components';
+import { useServices } from '@/services/services';
 import { useStores } from '@/stores/store-hooks';
-import { spacing } from '@/theme';
+import { spacing, useWideLayout } from '@/theme';
 
 const HERO_CELLS: readonly { cellCode: CellCode; size: number }[] = [
   { cellCode: 'basophil', size: 44 },
@@ -16,20 +18,32 @@ const HERO_CELLS: readonly { cellCode: CellCode; size: number }[] = [
 
 export function FirstRunScreen() {
   const { settings, environment } = useStores();
+  const hasServer = useServices().backend !== null;
+  const isWide = useWideLayout();
   const [isAccepted, setIsAccepted] = useState(false);
   const acceptDisclaimer = () =>
     settings.updateSettings({ disclaimerAcceptedAt: environment.getNow() });
+  const buttonProps = { disabled: !isAccepted, style: isWide && styles.wideButton };
+
+  function openSignIn(): void {
+    acceptDisclaimer();
+    router.navigate('/sign-in');
+  }
 
   return (
     <Screen
       header={null}
       footer={
-        <Button
-          testID="continue-offline"
-          label="Continue offline"
-          disabled={!isAccepted}
-          onPress={acceptDisclaimer}
-        />
+        <View style={[styles.actions, isWide && styles.wideActions]}>
+          {hasServer && <Button label="Sign in" onPress={openSignIn} {...buttonProps} />}
+          <Button
+            testID="continue-offline"
+            label="Continue offline"
+            variant={hasServer ? 'outline' : 'primary'}
+            onPress={acceptDisclaimer}
+            {...buttonProps}
+          />
+        </View>
       }
     >
       <View style={styles.hero}>
@@ -66,5 +80,8 @@ export function FirstRunScreen() {
 
 const styles = StyleSheet.create({
   hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  actions: { gap: spacing.sm },
+  wideActions: { flexDirection: 'row-reverse' },
+  wideButton: { flex: 1 },
   disclaimer: { gap: spacing.xs, padding: spacing.lg },
 });

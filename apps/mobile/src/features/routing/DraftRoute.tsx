@@ -1,6 +1,6 @@
 import { isVisibleTo, type Draft } from '@cytally/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { Fragment, useMemo, type ReactNode } from 'react';
+import { Fragment, useEffect, useMemo, type ReactNode } from 'react';
 import { NotFoundScreen } from '@/components';
 import { useStores, useUser } from '@/stores/store-hooks';
 
@@ -20,6 +20,14 @@ export function DraftRoute({ children }: DraftRouteProps) {
     const storedDraft = drafts.getDraft(draftId);
     return storedDraft && isVisibleTo(storedDraft, userId) ? storedDraft : null;
   }, [drafts, draftId, userId]);
+
+  // A count that a signed-in user resumes becomes that user's, so that sign-out hides it. A
+  // working copy keeps the owner of its case.
+  useEffect(() => {
+    if (userId !== null && draft?.ownerId === null && !draft.base) {
+      drafts.updateDraft(draft.id, { ownerId: userId });
+    }
+  }, [drafts, draft, userId]);
 
   if (draft) return <Fragment key={draftId}>{children(draft)}</Fragment>;
   return (

@@ -2,6 +2,7 @@ import { AboutSection } from './AboutSection';
 import { CountingSection } from './CountingSection';
 import { PreferenceCard } from './PreferenceCard';
 import { Columns, Screen, Section } from '@/components';
+import { AccountSection } from '@/features/account/settings/AccountSection';
 
 export function SettingsScreen() {
   return (
@@ -17,6 +18,7 @@ export function SettingsScreen() {
         }
         second={
           <>
+            <AccountSection />
             <AboutSection />
           </>
         }

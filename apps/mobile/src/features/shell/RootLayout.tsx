@@ -10,6 +10,7 @@ import { AccountQueryProvider } from './AccountQueryProvider';
 import { RootStack } from './RootStack';
 import { ThemeRoot } from './ThemeRoot';
 import { ToastProvider } from '@/components';
+import { AccountProvider } from '@/features/account/AccountProvider';
 import { SyncProvider } from '@/features/sync/SyncProvider';
 import { useServices } from '@/services/services';
 import { loadStores, type Stores } from '@/stores/load-stores';
@@ -62,7 +63,9 @@ export function RootLayout() {
                 <ToastProvider>
                   <CreditProvider>
                     <InsightProvider>
-                      <RootStack />
+                      <AccountProvider>
+                        <RootStack />
+                      </AccountProvider>
                     </InsightProvider>
                   </CreditProvider>
                 </ToastProvider>

@@ -131,7 +131,9 @@ describe('launch', () => {
 
   test('a missing session changes nothing until the server can be asked', async () => {
     const device = await launchSignedInDevice();
-    device.auth.isAccountDeleted.mockRejectedValueOnce(new Error('offline')).mockResolvedValue(true);
+    device.auth.isAccountDeleted
+      .mockRejectedValueOnce(new Error('offline'))
+      .mockResolvedValue(true);
 
     await device.restoreSession(null);
     expect(device.account.getUserId()).toBe('first');

@@ -41,7 +41,8 @@ export function CodeStep({ flow }: CodeStepProps) {
     problem?.reason === 'code_expired' || problem?.reason === 'too_many_attempts';
 
   const resendProps = {
-    label: remainingSeconds > 0 ? `New code in ${formatDelay(remainingSeconds)}` : 'Send a new code',
+    label:
+      remainingSeconds > 0 ? `New code in ${formatDelay(remainingSeconds)}` : 'Send a new code',
     isBusy: activity === 'sending',
     disabled: isBusy || !isOnline || remainingSeconds > 0,
     async onPress() {

@@ -1,4 +1,4 @@
-import { EMPTY_CASE_FILTER, filterCases, formatInteger, type CaseFilter } from '@cytally/domain';
+import { EMPTY_CASE_FILTER, filterCases, formatCaseCount, type CaseFilter } from '@cytally/domain';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
@@ -18,7 +18,7 @@ import { UnreadableRecordsNotice } from '../components/UnreadableRecordsNotice';
 import { AdBanner } from '@/features/credits/components/AdBanner';
 
 function formatMatchCount(matchCount: number, isFullyLoaded: boolean): string {
-  const text = matchCount === 1 ? '1 case' : `${formatInteger(matchCount)} cases`;
+  const text = formatCaseCount(matchCount);
   return isFullyLoaded ? text : `${text} so far, still loading`;
 }
 
