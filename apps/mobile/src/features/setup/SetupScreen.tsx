@@ -1,20 +1,12 @@
-import { MODES, TEXT_LIMITS, type Panel, type SetupChoices } from '@cytally/domain';
+import { MODES, TEXT_LIMITS, type SetupChoices } from '@cytally/domain';
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useRef } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
-import {
-  Button,
-  Columns,
-  Row,
-  Screen,
-  Section,
-  SegmentedControl,
-  Text,
-  TextField,
-} from '@/components';
+import { Button, Row, Screen, Section, SegmentedControl, TextField } from '@/components';
 import { useSetting, useStores } from '@/stores/store-hooks';
 import { ModeCard } from './ModeCard';
+import { PanelSummary } from './PanelSummary';
 
 const PANEL_SEGMENTS = [
   { value: 'std6', label: '6-cell', testID: 'panel-std6' },
@@ -27,12 +19,6 @@ const TARGET_SEGMENTS = [
   { value: 500, label: '500', testID: 'target-500' },
   { value: null, label: 'Free', testID: 'target-free' },
 ] as const;
-
-const PANEL_DESCRIPTIONS: Record<Panel, string> = {
-  std6: 'Neutrophil, band, lymphocyte, monocyte, eosinophil and basophil, plus NRBC.',
-  ext12: 'Adds blast, promyelocyte, myelocyte, metamyelocyte, reactive lymphocyte and plasma cell.',
-  marrow: 'The myeloid and erythroid series, five other cell types and megakaryocytes.',
-};
 
 export function SetupScreen() {
   const { settings, caseActions } = useStores();
@@ -57,7 +43,6 @@ export function SetupScreen() {
 
   return (
     <Screen
-      isWide
       header={{
         title: 'New count',
         actions: (
@@ -73,64 +58,54 @@ export function SetupScreen() {
       }}
       footer={<Button testID="start-count" label="Start" onPress={startCount} />}
     >
-      <Columns
-        first={
-          <Section title="Specimen">
-            <Row gap="md" role="radiogroup" aria-label="Specimen">
-              {MODES.map((cardMode) => (
-                <ModeCard
-                  key={cardMode}
-                  mode={cardMode}
-                  isSelected={cardMode === mode}
-                  onPress={() => updateChoices({ mode: cardMode })}
-                />
-              ))}
-            </Row>
-            {mode === 'blood' && (
-              <SegmentedControl
-                label="Panel"
-                segments={PANEL_SEGMENTS}
-                value={bloodPanel}
-                onChange={(value) => updateChoices({ bloodPanel: value })}
-              />
-            )}
-            <Text variant="caption" color="neutral">
-              {PANEL_DESCRIPTIONS[panel]}
-            </Text>
-          </Section>
-        }
-        second={
-          <>
-            <Section title="Cells to count">
-              <SegmentedControl
-                label="Cells to count"
-                segments={TARGET_SEGMENTS}
-                value={targets[mode]}
-                onChange={(value) => updateChoices({ targets: { ...targets, [mode]: value } })}
-              />
-            </Section>
-            <Controller
-              control={control}
-              name="identifier"
-              render={({ field }) => (
-                <TextField
-                  testID="identifier-input"
-                  label="Identifier (optional)"
-                  placeholder="Patient or accession number"
-                  value={field.value}
-                  onChangeText={field.onChange}
-                  maxLength={TEXT_LIMITS.identifier}
-                  hasCharacterCount
-                  autoCapitalize="characters"
-                  autoComplete="off"
-                  autoCorrect={false}
-                  returnKeyType="go"
-                  onSubmitEditing={startCount}
-                />
-              )}
+      <Section title="Specimen">
+        <Row gap="md" role="radiogroup" aria-label="Specimen">
+          {MODES.map((cardMode) => (
+            <ModeCard
+              key={cardMode}
+              mode={cardMode}
+              isSelected={cardMode === mode}
+              onPress={() => updateChoices({ mode: cardMode })}
             />
-          </>
-        }
+          ))}
+        </Row>
+        {mode === 'blood' && (
+          <SegmentedControl
+            label="Panel"
+            segments={PANEL_SEGMENTS}
+            value={bloodPanel}
+            onChange={(value) => updateChoices({ bloodPanel: value })}
+          />
+        )}
+        <PanelSummary panel={panel} />
+      </Section>
+      <Section title="Cells to count">
+        <SegmentedControl
+          label="Cells to count"
+          segments={TARGET_SEGMENTS}
+          value={targets[mode]}
+          onChange={(value) => updateChoices({ targets: { ...targets, [mode]: value } })}
+        />
+      </Section>
+      <Controller
+        control={control}
+        name="identifier"
+        render={({ field }) => (
+          <TextField
+            testID="identifier-input"
+            label="Identifier (optional)"
+            placeholder="Patient or accession number"
+            value={field.value}
+            onChangeText={field.onChange}
+            maxLength={TEXT_LIMITS.identifier}
+            hasCharacterCount
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            returnKeyType="go"
+            onSubmitEditing={startCount}
+          />
+        )}
       />
     </Screen>
   );

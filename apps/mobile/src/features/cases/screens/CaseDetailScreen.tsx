@@ -54,6 +54,7 @@ function CaseDetail({ entry }: { entry: CaseEntry }) {
             label="AI insight"
             icon={Sparkles}
             variant="outline"
+            maxFontScale={1.2}
             style={styles.footerButton}
             onPress={() => router.navigate(`${casePath}/insight`)}
           />
@@ -61,6 +62,7 @@ function CaseDetail({ entry }: { entry: CaseEntry }) {
             testID="open-export"
             label="Export"
             icon={Share}
+            maxFontScale={1.2}
             style={styles.footerButton}
             onPress={() => router.navigate(`${casePath}/export`)}
           />

@@ -3,14 +3,13 @@ import { StyleSheet, View, type TextStyle } from 'react-native';
 import { CellImage, Text } from '@/components';
 import type { Size } from '../layout/counter-layout';
 import {
-  getCountFontSize,
+  getFittedFontSize,
   getTileLabel,
   getTileMetrics,
   type TileMetrics,
 } from '../layout/tile-metrics';
 import { useCountState } from '../session/session-context';
 import { CellKeyCap } from './CellKeyCap';
-import { LiveText } from './LiveText';
 import { TileSurface } from './TileSurface';
 import { TileTouchArea } from './TileTouchArea';
 
@@ -20,20 +19,38 @@ interface CellTileProps {
   size: Size;
 }
 
-function getFontStyle(fontSize: number, lineHeightRatio: number): TextStyle {
-  return { fontSize, lineHeight: Math.round(fontSize * lineHeightRatio) };
+interface TileFigureProps {
+  cellCode: CellCode;
+  metrics: TileMetrics;
 }
 
-function TileCount({ cellCode, metrics }: { cellCode: CellCode; metrics: TileMetrics }) {
-  const count = useCountState((state) => state.tally.counts[cellCode] ?? 0);
-  const fontSize = getCountFontSize(count, metrics);
+function getFigureStyle(text: string, fontSize: number, metrics: TileMetrics): TextStyle {
+  return {
+    fontSize: getFittedFontSize(text, fontSize, metrics),
+    lineHeight: Math.round(fontSize * 1.15),
+  };
+}
+
+function TileCount({ cellCode, metrics }: TileFigureProps) {
+  const text = useCountState(({ tally }) => String(tally.counts[cellCode] ?? 0));
+  const style = getFigureStyle(text, metrics.countFontSize, metrics);
   return (
-    <Text
-      variant="figure"
-      maxFontSizeMultiplier={1}
-      style={{ ...getFontStyle(metrics.countFontSize, 1.15), fontSize }}
-    >
-      {count}
+    <Text variant="figure" maxFontSizeMultiplier={1} style={style}>
+      {text}
+    </Text>
+  );
+}
+
+function TilePercent({ cellCode, metrics }: TileFigureProps) {
+  const text = useCountState(({ tally }) =>
+    CELL_TYPES[cellCode].countsInTotal
+      ? formatPercent(getPercent(tally.counts[cellCode] ?? 0, tally.total))
+      : 'seen',
+  );
+  const style = getFigureStyle(text, metrics.percentFontSize, metrics);
+  return (
+    <Text isNumeric color="neutral" maxFontSizeMultiplier={1} style={style}>
+      {text}
     </Text>
   );
 }
@@ -47,7 +64,10 @@ export function CellTile({ cellCode, panel, size }: CellTileProps) {
       isStrong
       numberOfLines={1}
       maxFontSizeMultiplier={1}
-      style={getFontStyle(metrics.labelFontSize, 1.3)}
+      style={{
+        fontSize: metrics.labelFontSize,
+        lineHeight: Math.round(metrics.labelFontSize * 1.3),
+      }}
     >
       {getTileLabel(cellCode, panel, metrics)}
     </Text>
@@ -55,15 +75,7 @@ export function CellTile({ cellCode, panel, size }: CellTileProps) {
   const figures = (
     <>
       <TileCount cellCode={cellCode} metrics={metrics} />
-      <LiveText
-        color="neutral"
-        style={getFontStyle(metrics.percentFontSize, 1.2)}
-        selectText={({ tally }) =>
-          CELL_TYPES[cellCode].countsInTotal
-            ? formatPercent(getPercent(tally.counts[cellCode] ?? 0, tally.total))
-            : 'seen'
-        }
-      />
+      <TilePercent cellCode={cellCode} metrics={metrics} />
     </>
   );
 

@@ -76,7 +76,11 @@ export function CounterView({ identifier, onFinish }: CounterViewProps) {
         </View>
         <View style={sideInsets}>
           <View style={styles.gridArea}>
-            <View aria-hidden={isPaused} style={isPaused && styles.pausedGrid}>
+            <View
+              aria-hidden={isPaused}
+              aria-disabled={isPaused}
+              style={isPaused && styles.pausedGrid}
+            >
               <TileGrid panel={panel} layout={layout} />
             </View>
             {isPaused && <PausePanel onCorrect={(cellCode) => setCorrection({ cellCode })} />}
