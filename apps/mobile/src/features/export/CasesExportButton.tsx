@@ -35,6 +35,8 @@ export function CasesExportButton({ filter, isFiltered, disabled }: CasesExportB
         actions={
           <>
             <CasesCsvExport
+              // Remounts on close, so that an export is canceled before the sheet has slid out.
+              key={String(isOpen)}
               filter={filter}
               includesNotes={includesNotes}
               variant="primary"

@@ -39,7 +39,7 @@ function useLoadedStores(): Stores | null {
 }
 
 export function RootLayout() {
-  const { network } = useServices();
+  const { files, network } = useServices();
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const stores = useLoadedStores();
   const isReady = stores !== null && (areFontsLoaded || fontError !== null);
@@ -50,7 +50,8 @@ export function RootLayout() {
     if (!isReady) return;
     SplashScreen.hide();
     void stores.cases.loadAllCases();
-  }, [isReady, stores]);
+    void files.removeExportedFiles();
+  }, [files, isReady, stores]);
 
   if (!isReady) return null;
   return (

@@ -6,6 +6,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, EmptyState, Screen, SkeletonRows, Text, useAnnouncement } from '@/components';
+import { CasesExportButton } from '@/features/export/CasesExportButton';
 import type { CaseEntry } from '@/stores/case-store';
 import { useCases } from '@/stores/store-hooks';
 import { useOpenDrafts } from '@/stores/use-open-drafts';
@@ -66,8 +67,15 @@ export function CaseListScreen() {
     );
   }
 
+  const exportButton = (
+    <CasesExportButton filter={filter} isFiltered={isFiltered} disabled={matches.length === 0} />
+  );
+
   return (
-    <Screen header={{ title: 'Cases' }} isScrollable={false}>
+    <Screen
+      header={{ title: 'Cases', actions: entries.length > 0 && exportButton }}
+      isScrollable={false}
+    >
       {entries.length > 0 && <CaseFilterBar filter={filter} onChange={updateFilter} />}
       <FlashList
         ref={listRef}
