@@ -1,20 +1,24 @@
-import type { ExportedFile, FileService } from '@/services/file-service';
+import type { ExportedFile, ExportFormat, FileService } from '@/services/file-service';
 import { getPaperSize } from '@cytally/domain';
 import { getLocales } from 'expo-localization';
 
 // A page cannot print to a file, so the preview's "PDF" is the report's HTML, ready to be printed.
 const MIME_TYPES = { pdf: 'text/html;charset=utf-8', csv: 'text/csv;charset=utf-8' };
 
+function encodeText(text: string): Promise<Blob> {
+  return new Response(text).blob();
+}
+
 export function createBrowserFiles(): FileService {
-  const partsByUri = new Map<string, string[]>();
+  const partsByUri = new Map<string, Blob[]>();
   const objectUrls: string[] = [];
 
-  function createFile(name: string, format: ExportedFile['format'], text: string): ExportedFile {
-    partsByUri.set(name, [text]);
+  async function createFile(name: string, format: ExportFormat, text: string) {
+    partsByUri.set(name, [await encodeText(text)]);
     return { uri: name, name, format };
   }
 
-  function getParts({ uri }: ExportedFile): string[] {
+  function getParts({ uri }: ExportedFile): Blob[] {
     const parts = partsByUri.get(uri);
     if (!parts) throw new Error(`No exported file has the URI "${uri}"`);
     return parts;
@@ -31,9 +35,9 @@ export function createBrowserFiles(): FileService {
       paperSize: getPaperSize(getLocales()[0].regionCode),
       engine: 'chromium',
     }),
-    printPdf: async (name, html) => createFile(`${name}.html`, 'pdf', html),
-    writeCsv: async (name, text) => createFile(name, 'csv', text),
-    appendCsv: async (file, text) => void getParts(file).push(text),
+    printPdf: (name, html) => createFile(`${name}.html`, 'pdf', html),
+    writeCsv: (name, text) => createFile(name, 'csv', text),
+    appendCsv: async (file, text) => void getParts(file).push(await encodeText(text)),
 
     async openFile(file) {
       // A browser has no viewer for CSV.

@@ -90,7 +90,7 @@ export function listValueDefinitions({ values }: Report): string[] {
 
 export function listMethodNotes(report: Report): string[] {
   const nrbcNote = report.differential.marrow ? METHOD_NOTES.marrowNrbc : METHOD_NOTES.bloodNrbc;
-  const intervalNote = `${METHOD_NOTES.interval} Whiskers show it.`;
+  const intervalNote = `${METHOD_NOTES.interval} It is drawn as whiskers.`;
   return [METHOD_NOTES.percent, intervalNote, nrbcNote, ...listValueDefinitions(report)];
 }
 
