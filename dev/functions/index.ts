@@ -7,6 +7,8 @@ import { createFunctions } from '../../functions/src/create-functions';
 import type { Dependencies } from '../../functions/src/dependencies';
 import { INBOX_URL, LOOPBACK_HOST, PORTS } from '../backend/addresses';
 import { createDemoAccount } from '../demo/demo-account';
+import { fakeInsightModel } from './fake-insight-model';
+import { fakeReceiptVerifier, fakeRewardVerifier } from './fake-verifiers';
 
 const mailTransport = createTransport({ host: LOOPBACK_HOST, port: PORTS.smtp });
 
@@ -16,6 +18,9 @@ const dependencies: Dependencies = {
   firestore: getFirestore(),
   auth: getAuth(),
   getNow: Date.now,
+  getInsightModel: () => fakeInsightModel,
+  getReceiptVerifier: () => fakeReceiptVerifier,
+  getRewardVerifier: () => fakeRewardVerifier,
   getHmacKey: () => 'development-hmac-key',
   getSignInPageUrl: () => `${INBOX_URL}/sign-in/`,
   sendMail: (message) =>

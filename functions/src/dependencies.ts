@@ -1,5 +1,8 @@
+import type { Store } from '@cytally/domain';
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
+import type { ReceiptVerifier, RewardVerifier } from './credits/verifiers';
+import type { InsightModel } from './insights/insight-model';
 
 export interface MailMessage {
   to: string;
@@ -18,4 +21,8 @@ export interface Dependencies {
   /** The address of the static page that opens the app from the sign-in e-mail. */
   getSignInPageUrl(): string;
   sendMail(message: MailMessage): Promise<unknown>;
+  /** Each of these three returns null when its service is not configured. */
+  getInsightModel(): InsightModel | null;
+  getReceiptVerifier(store: Store): ReceiptVerifier | null;
+  getRewardVerifier(): RewardVerifier | null;
 }

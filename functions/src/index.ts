@@ -4,6 +4,11 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { setGlobalOptions } from 'firebase-functions/options';
 import { defineInt, defineSecret, defineString } from 'firebase-functions/params';
 import { createTransport } from 'nodemailer';
+import {
+  getInsightModel,
+  getReceiptVerifier,
+  PAID_SERVICE_SECRETS,
+} from './adapters/paid-services';
 import { createFunctions } from './create-functions';
 import type { MailMessage } from './dependencies';
 
@@ -28,12 +33,16 @@ function sendMail(message: MailMessage) {
 }
 
 initializeApp();
-setGlobalOptions({ secrets: [hmacKey, smtpPassword] });
+setGlobalOptions({ secrets: [hmacKey, smtpPassword, ...PAID_SERVICE_SECRETS] });
 
 export = createFunctions({
   firestore: getFirestore(),
   auth: getAuth(),
   getNow: Date.now,
+  getInsightModel,
+  getReceiptVerifier,
+  // No ad network is connected. docs/credits.md describes the verifier that one needs.
+  getRewardVerifier: () => null,
   getHmacKey: () => hmacKey.value(),
   getSignInPageUrl: () => signInPageUrl.value(),
   sendMail,

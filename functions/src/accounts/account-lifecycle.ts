@@ -3,6 +3,8 @@ import { FirebaseAuthError, type Auth } from 'firebase-admin/auth';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import { getUserReference, isActiveUser, requireUserId, type Caller } from '../active-user';
+import { retainGrantMarker } from '../credits/grant-marker';
+import { grantMonthlyCredits } from '../credits/monthly-grant';
 import type { Dependencies } from '../dependencies';
 import { computeHmac } from '../hmac';
 import { getSignInRecordReference } from './sign-in-records';
@@ -29,6 +31,7 @@ export async function completeDeletion(
 ): Promise<void> {
   const { firestore, auth } = dependencies;
   const { email } = accountSchema.parse(account.data());
+  await retainGrantMarker(dependencies, account);
   for (const collection of await account.ref.listCollections()) {
     await firestore.recursiveDelete(collection);
   }
@@ -71,5 +74,6 @@ export async function findOrCreateAccount(
     emailHmac: computeHmac(getHmacKey(), 'grant-marker', email),
     createdAt: getNow(),
   });
+  await grantMonthlyCredits(dependencies, userId);
   return userId;
 }

@@ -28,5 +28,5 @@ export type InsightRefusalReason =
   | 'counts_changed'
   | 'too_few_cells'
   | 'no_credits'
-  /** `requestId` already paid for an insight of another case, or for one that was removed. */
+  /** `requestId` already paid for an insight of another case. */
   | 'request_id_used';
