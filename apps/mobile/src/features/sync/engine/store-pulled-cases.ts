@@ -2,10 +2,10 @@ import {
   createSyncedRecord,
   getEditId,
   parseCaseDocument,
-  SCHEMA_VERSION,
   type CaseDocument,
   type CaseRecord,
 } from '@cytally/domain';
+import { keepVersion } from './keep-version';
 import type { SyncSession } from './sync-session';
 import type { RemoteCase } from '@/services/case-remote';
 
@@ -20,14 +20,7 @@ async function keepUnownedEdit(
 ) {
   const editId = getEditId(record);
   if (record.content.deleted || document.editIds.includes(editId)) return;
-  await stores.overwrittenVersions.putVersion({
-    schemaVersion: SCHEMA_VERSION,
-    ownerId: record.ownerId,
-    editId,
-    savedCase: record.content,
-    overwrittenAt: stores.environment.getNow(),
-    isReviewed: false,
-  });
+  await keepVersion(stores, { ownerId: record.ownerId, editId, savedCase: record.content, isReviewed: false });
 }
 
 /** Resolves when the cases are stored, with `unreadableCaseIds` updated for them. */

@@ -4,11 +4,11 @@ import {
   parseCaseDocument,
   planNoWrite,
   planUpload,
-  SCHEMA_VERSION,
   type CaseDocument,
   type CaseRecord,
   type UploadPlan,
 } from '@cytally/domain';
+import { keepVersion } from './keep-version';
 import { limitRequestTime } from './request-timeout';
 import type { SyncSession } from './sync-session';
 import { getFailureReason, type UploadFailureReason } from './sync-status';
@@ -51,13 +51,7 @@ export async function runUploadTransaction(
     if (isAbandoned || !isOpen()) throw new CaseRemoteError('unreachable');
     if (plan?.overwritten) {
       // Stored before the commit: after a lost response, the server no longer has this version.
-      await stores.overwrittenVersions.putVersion({
-        schemaVersion: SCHEMA_VERSION,
-        ownerId: userId,
-        ...plan.overwritten,
-        overwrittenAt: stores.environment.getNow(),
-        isReviewed: false,
-      });
+      await keepVersion(stores, { ...plan.overwritten, ownerId: userId, isReviewed: false });
     }
     if (plan?.isWriteNeeded) transaction.setCase(plan.document);
     if (plan?.conflictCopy) transaction.setCase(plan.conflictCopy);
