@@ -1,0 +1,1 @@
+export { OverwrittenVersionScreen as default } from '@/features/sync/screens/OverwrittenVersionScreen';

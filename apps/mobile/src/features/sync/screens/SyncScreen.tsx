@@ -1,0 +1,24 @@
+import { Notice, Screen } from '@/components';
+import { PendingSection } from '../components/PendingSection';
+import { ReviewSection } from '../components/ReviewSection';
+import { SyncStatusCard } from '../components/SyncStatusCard';
+import { useSyncRefreshControl } from '../use-sync-now';
+import { useSyncStatus } from '../use-sync-status';
+
+export function SyncScreen() {
+  const unreadableCount = useSyncStatus((status) => status.unreadableCount);
+  return (
+    <Screen header={{ title: 'Sync' }} refreshControl={useSyncRefreshControl()}>
+      <SyncStatusCard />
+      {unreadableCount > 0 && (
+        <Notice
+          tone="warning"
+          title={`${unreadableCount === 1 ? '1 case' : `${unreadableCount} cases`} could not be downloaded`}
+          message="A newer version of Cytally may have made the change. Update the app to see it. Nothing was deleted."
+        />
+      )}
+      <ReviewSection />
+      <PendingSection />
+    </Screen>
+  );
+}
