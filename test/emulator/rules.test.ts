@@ -30,7 +30,9 @@ let ownerId: string;
 let owner: ReturnType<typeof connectAs>;
 
 function connectAs(userId: string | null) {
-  const context = userId ? environment.authenticatedContext(userId) : environment.unauthenticatedContext();
+  const context = userId
+    ? environment.authenticatedContext(userId)
+    : environment.unauthenticatedContext();
   return context.firestore();
 }
 
@@ -73,10 +75,13 @@ describe('access to cases', () => {
     await assertSucceeds(listCases());
   });
 
-  test.each(['cases', 'ledger', 'insights'])('a collection-group query of %s is denied', async (name) => {
-    await assertFails(owner.collectionGroup(name).get());
-    await assertSucceeds(owner.collection(`users/${ownerId}/${name}`).get());
-  });
+  test.each(['cases', 'ledger', 'insights'])(
+    'a collection-group query of %s is denied',
+    async (name) => {
+      await assertFails(owner.collectionGroup(name).get());
+      await assertSucceeds(owner.collection(`users/${ownerId}/${name}`).get());
+    },
+  );
 
   test('the live token of a deleted account can neither write nor read', async () => {
     await assertSucceeds(writeCase(buildFields()));
@@ -106,14 +111,17 @@ describe('documents that only the server writes', () => {
     { name: 'insight', path: '/insights/insight', fields: { status: 'done', summary: 'Normal' } },
   ];
 
-  test.each(forgeries)('the owner reads a $name but cannot forge or remove it', async ({ path, fields }) => {
-    const reference = owner.doc(`users/${ownerId}${path}`);
-    await assertFails(reference.set(fields));
-    await admin.doc(reference.path).set(fields);
-    await assertSucceeds(reference.get());
-    await assertFails(reference.update(fields));
-    await assertFails(reference.delete());
-  });
+  test.each(forgeries)(
+    'the owner reads a $name but cannot forge or remove it',
+    async ({ path, fields }) => {
+      const reference = owner.doc(`users/${ownerId}${path}`);
+      await assertFails(reference.set(fields));
+      await admin.doc(reference.path).set(fields);
+      await assertSucceeds(reference.get());
+      await assertFails(reference.update(fields));
+      await assertFails(reference.delete());
+    },
+  );
 
   test.each(forgeries)('another user cannot read a $name', async ({ path }) => {
     const otherUser = connectAs(await createActiveUser(admin));
@@ -131,11 +139,14 @@ describe('documents that only the server writes', () => {
     await assertFails(owner.doc(`users/${ownerId}`).set({ status: 'active' }));
   });
 
-  test.each(['users', 'signInCodes', 'redemptions', 'grantMarkers'])('%s is closed', async (name) => {
-    await assertFails(owner.collection(name).get());
-    await assertFails(owner.doc(`${name}/other`).get());
-    await assertFails(owner.doc(`${name}/other`).set({ status: 'active' }));
-  });
+  test.each(['users', 'signInCodes', 'redemptions', 'grantMarkers'])(
+    '%s is closed',
+    async (name) => {
+      await assertFails(owner.collection(name).get());
+      await assertFails(owner.doc(`${name}/other`).get());
+      await assertFails(owner.doc(`${name}/other`).set({ status: 'active' }));
+    },
+  );
 });
 
 describe('the fields of a case', () => {
@@ -151,8 +162,16 @@ describe('the fields of a case', () => {
     ['a draft', { status: 'draft' }, { status: 'completed' }],
     ['a target above the limit', { target: MAX_TARGET + 1 }, { target: null }],
     ['a time as text', { updatedAt: '2027' }, { updatedAt: 2027 }],
-    ['a WBC without its answer', { wbc: { perMicroliter: 1 } }, { wbc: { perMicroliter: 1, excludesNrbc: null } }],
-    ['an event log above the limit', { eventLog: 'F'.repeat(MAX_EVENT_LOG_LENGTH + 1) }, { eventLog: '' }],
+    [
+      'a WBC without its answer',
+      { wbc: { perMicroliter: 1 } },
+      { wbc: { perMicroliter: 1, excludesNrbc: null } },
+    ],
+    [
+      'an event log above the limit',
+      { eventLog: 'F'.repeat(MAX_EVENT_LOG_LENGTH + 1) },
+      { eventLog: '' },
+    ],
     ['no edit ID', { editIds: [] }, { editIds: ['edit'] }],
     ["the device's time", { syncedAt: Timestamp.fromMillis(1) }, { syncedAt: serverTimestamp() }],
     ['a first revision other than 1', { revision: 2 }, { revision: 1 }],
@@ -164,7 +183,9 @@ describe('the fields of a case', () => {
   test('each field is required', async () => {
     const entries = Object.entries(buildFields());
     for (const [missingName] of entries) {
-      await assertFails(writeCase(Object.fromEntries(entries.filter(([name]) => name !== missingName))));
+      await assertFails(
+        writeCase(Object.fromEntries(entries.filter(([name]) => name !== missingName))),
+      );
     }
     await assertSucceeds(writeCase(buildFields()));
   });
@@ -205,14 +226,17 @@ describe('the fields of a case', () => {
     })),
   );
 
-  test.each(textLimits)('the app and the rules accept the same $field of "$character"', async ({ field, longestText }) => {
-    const longestFields = buildFields({ [field]: longestText });
-    const overlongFields = buildFields({ [field]: `${longestText}a` });
-    await assertFails(writeCase(overlongFields));
-    await assertSucceeds(writeCase(longestFields));
-    expect(parseCaseDocument(CASE_ID, overlongFields)).toBeNull();
-    expect(parseCaseDocument(CASE_ID, longestFields)).not.toBeNull();
-  });
+  test.each(textLimits)(
+    'the app and the rules accept the same $field of "$character"',
+    async ({ field, longestText }) => {
+      const longestFields = buildFields({ [field]: longestText });
+      const overlongFields = buildFields({ [field]: `${longestText}a` });
+      await assertFails(writeCase(overlongFields));
+      await assertSucceeds(writeCase(longestFields));
+      expect(parseCaseDocument(CASE_ID, overlongFields)).toBeNull();
+      expect(parseCaseDocument(CASE_ID, longestFields)).not.toBeNull();
+    },
+  );
 
   test('the largest valid case is accepted, on creation and on update', async () => {
     const fields = buildFields({

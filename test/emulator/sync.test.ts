@@ -5,8 +5,8 @@ import { TEXT_LIMITS } from '@cytally/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import { buildCaseRecord, buildSavedCase } from '../fixtures/cases';
 import { createSyncDevice } from '../fixtures/sync-device';
-import { getBackendAdmin } from './support/admin';
-import { createSignedInClient, createUniqueEmail } from './support/client';
+import { createUniqueEmail, getBackendAdmin } from './support/admin';
+import { createSignedInClient } from './support/client';
 
 const { firestore: admin } = getBackendAdmin();
 
@@ -66,7 +66,15 @@ test('a deletion leaves only a tombstone, and reaches the second device', async 
   await tablet.engine.requestSync();
 
   const snapshot = await admin.doc(`users/${phone.user.id}/cases/${caseId}`).get();
-  expect(Object.keys(snapshot.data() ?? {}).sort()).toEqual(['createdAt', 'deleted', 'editIds', 'id', 'revision', 'syncedAt', 'updatedAt']);
+  expect(Object.keys(snapshot.data() ?? {}).sort()).toEqual([
+    'createdAt',
+    'deleted',
+    'editIds',
+    'id',
+    'revision',
+    'syncedAt',
+    'updatedAt',
+  ]);
   expect(tablet.listNotes()).toEqual([]);
 });
 
@@ -77,7 +85,8 @@ test('a dropped commit response, after which the SDK repeats the transaction, wr
   let commitCount = 0;
   jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {
     const response = await sendRequest(url, options);
-    if (String(url).includes(':commit') && ++commitCount === 1) throw new TypeError('Network request failed');
+    if (String(url).includes(':commit') && ++commitCount === 1)
+      throw new TypeError('Network request failed');
     return response;
   });
 
@@ -93,7 +102,10 @@ test('a pull pages through cases with one timestamp, and the next pull lists non
   for (let index = 0; index <= PAGE_SIZE; index++) {
     const savedCase = buildSavedCase();
     const syncFields = { revision: 2, editIds: ['edit'], syncedAt: FieldValue.serverTimestamp() };
-    batch.set(admin.doc(`users/${phone.user.id}/cases/${savedCase.id}`), { ...savedCase, ...syncFields });
+    batch.set(admin.doc(`users/${phone.user.id}/cases/${savedCase.id}`), {
+      ...savedCase,
+      ...syncFields,
+    });
   }
   await batch.commit();
 
@@ -108,7 +120,10 @@ test('a pull pages through cases with one timestamp, and the next pull lists non
 
 test('a case that the rules deny is rejected alone', async () => {
   const phone = await connectDevice(createUniqueEmail());
-  const invalidRecord = buildCaseRecord({ mode: 'marrow' }, { ownerId: phone.user.id, syncState: 'pending' });
+  const invalidRecord = buildCaseRecord(
+    { mode: 'marrow' },
+    { ownerId: phone.user.id, syncState: 'pending' },
+  );
   await phone.stores.cases.putRecords([invalidRecord]);
   const validCaseId = await phone.createCase('Valid');
 

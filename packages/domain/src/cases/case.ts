@@ -6,8 +6,18 @@ import { isValidEventLog, MAX_EVENT_COUNT, MAX_EVENT_LOG_LENGTH } from '../count
 import { MAX_WBC_PER_MICROLITER } from '../statistics/wbc-input';
 import { storedRecordSchema, timestampSchema } from '../stored-record';
 
-/** In UTF-16 code units, as `String.length` and `TextInput.maxLength` count them. */
+/** In UTF-16 code units, as `String.length`, `TextInput.maxLength` and the Firestore rules count them. */
 export const TEXT_LIMITS = { identifier: 40, specimenSource: 60, notes: 4000 } as const;
+
+/** zod's `max` counts code points, so it would accept emoji that the rules deny. */
+function createTextSchema(maxLength: number) {
+  return z
+    .string()
+    .refine(
+      (text) => text.length <= maxLength,
+      `Text is longer than ${maxLength} UTF-16 code units`,
+    );
+}
 
 export const MAX_TARGET = MAX_EVENT_COUNT + ADDITIONAL_CELL_COUNT;
 
@@ -22,9 +32,9 @@ export const countSchema = z.object({
   panel: z.enum(PANELS),
   /** Null in a free count. */
   target: z.int().min(1).max(MAX_TARGET).nullable(),
-  identifier: z.string().max(TEXT_LIMITS.identifier),
-  specimenSource: z.string().max(TEXT_LIMITS.specimenSource),
-  notes: z.string().max(TEXT_LIMITS.notes),
+  identifier: createTextSchema(TEXT_LIMITS.identifier),
+  specimenSource: createTextSchema(TEXT_LIMITS.specimenSource),
+  notes: createTextSchema(TEXT_LIMITS.notes),
   eventLog: z.string().max(MAX_EVENT_LOG_LENGTH).refine(isValidEventLog, 'Malformed event log'),
   createdAt: timestampSchema,
 });
@@ -33,7 +43,7 @@ export const savedCaseSchema = countSchema.extend({
   deleted: z.literal(false),
   status: z.literal('completed'),
   mode: z.enum(MODES),
-  autoLabel: z.string().max(TEXT_LIMITS.identifier),
+  autoLabel: createTextSchema(TEXT_LIMITS.identifier),
   /** The replay of `eventLog`, stored so that lists and the server need not replay it. */
   counts: cellCountsSchema,
   wbc: z

@@ -8,6 +8,9 @@ import { CaseRow } from '@/features/cases/components/CaseRow';
 import { DraftCard } from '@/features/cases/components/DraftCard';
 import { NoCasesState } from '@/features/cases/components/NoCasesState';
 import { UnreadableRecordsNotice } from '@/features/cases/components/UnreadableRecordsNotice';
+import { ReviewNotice } from '@/features/sync/components/ReviewNotice';
+import { SyncPill } from '@/features/sync/components/SyncPill';
+import { useSyncRefreshControl } from '@/features/sync/use-sync-now';
 import { RECENT_CASE_COUNT } from '@/stores/case-store';
 import { useCases, useStores } from '@/stores/store-hooks';
 import { useOpenDrafts } from '@/stores/use-open-drafts';
@@ -17,6 +20,7 @@ import { CreditBalanceRow } from '@/features/credits/components/CreditBalanceRow
 export function HomeScreen() {
   const recentEntries = useCases(useShallow((state) => state.entries.slice(0, RECENT_CASE_COUNT)));
   const openDrafts = useOpenDrafts();
+  const refreshControl = useSyncRefreshControl();
   // While Home is in front no count is open, so a draft without changes has been abandoned.
   useFocusEffect(useStores().drafts.removeUnchangedDrafts);
 
@@ -26,13 +30,17 @@ export function HomeScreen() {
         title: 'Cytally',
         isRoot: true,
         actions: (
-          <IconButton
-            icon={Settings}
-            label="Settings"
-            onPress={() => router.navigate('/settings')}
-          />
+          <>
+            <SyncPill />
+            <IconButton
+              icon={Settings}
+              label="Settings"
+              onPress={() => router.navigate('/settings')}
+            />
+          </>
         ),
       }}
+      refreshControl={refreshControl}
       footer={
         <Button
           testID="new-count"
@@ -44,6 +52,7 @@ export function HomeScreen() {
     >
       <AccountAlertNotice />
       <UnreadableRecordsNotice />
+      <ReviewNotice />
       {openDrafts.map((draft) => (
         <DraftCard key={draft.id} draft={draft} />
       ))}

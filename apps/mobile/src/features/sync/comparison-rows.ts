@@ -45,11 +45,16 @@ const FIELD_FORMATTERS: Record<string, (savedCase: SavedCase) => string | null> 
 export function listComparisonRows(versions: readonly SavedCase[]): ComparisonRow[] {
   const cellCodes = new Set(versions.flatMap(({ panel }) => PANEL_CELLS[panel]));
   const rows = [
-    ...Object.entries(FIELD_FORMATTERS).map(([label, formatField]) => ({ label, values: versions.map(formatField) })),
+    ...Object.entries(FIELD_FORMATTERS).map(([label, formatField]) => ({
+      label,
+      values: versions.map(formatField),
+    })),
     ...[...cellCodes].map((cellCode) => ({
       label: CELL_TYPES[cellCode].label,
       values: versions.map((version) => formatCount(version, cellCode)),
     })),
   ];
-  return rows.filter(({ values }) => (versions.length === 1 ? values[0] !== null : new Set(values).size > 1));
+  return rows.filter(({ values }) =>
+    versions.length === 1 ? values[0] !== null : new Set(values).size > 1,
+  );
 }

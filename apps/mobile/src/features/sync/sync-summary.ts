@@ -48,7 +48,8 @@ export function getSyncSummary(facts: SyncFacts): SyncSummary {
       phase: 'offline',
       label: pendingCount > 0 ? `Offline · ${countText}` : 'Offline',
       title: isOnline ? 'The server cannot be reached' : 'You are offline',
-      message: 'Keep counting. Cases are saved on this device and sync when the connection is back.',
+      message:
+        'Keep counting. Cases are saved on this device and sync when the connection is back.',
     };
   }
   if (pullFailure) {

@@ -9,7 +9,8 @@ const copiesByEntries = new WeakMap<readonly CaseEntry[], CaseEntry[]>();
 /** Cached, since every visible row asks after each change of the case store. */
 function listConflictCopies(entries: readonly CaseEntry[]): CaseEntry[] {
   const copies =
-    copiesByEntries.get(entries) ?? entries.filter(({ savedCase }) => savedCase.conflictOf !== null);
+    copiesByEntries.get(entries) ??
+    entries.filter(({ savedCase }) => savedCase.conflictOf !== null);
   copiesByEntries.set(entries, copies);
   return copies;
 }
@@ -18,7 +19,9 @@ function listConflictCopies(entries: readonly CaseEntry[]): CaseEntry[] {
 export function useConflictCopies(caseId?: string): CaseEntry[] {
   return useCases(
     useShallow(({ entries }) =>
-      listConflictCopies(entries).filter(({ savedCase }) => !caseId || savedCase.conflictOf === caseId),
+      listConflictCopies(entries).filter(
+        ({ savedCase }) => !caseId || savedCase.conflictOf === caseId,
+      ),
     ),
   );
 }

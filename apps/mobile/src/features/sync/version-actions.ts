@@ -29,7 +29,12 @@ async function replaceFindings(stores: Stores, record: CaseRecord, source: Saved
   const { ownerId, content } = record;
   await Promise.all([
     !content.deleted &&
-      keepVersion(stores, { ownerId, editId: getEditId(record), savedCase: content, isReviewed: true }),
+      keepVersion(stores, {
+        ownerId,
+        editId: getEditId(record),
+        savedCase: content,
+        isReviewed: true,
+      }),
     saveEdit(stores, record, copyFindings(source, content, stores.environment.getNow())),
   ]);
 }

@@ -19,12 +19,19 @@ function buildServerEdit(updatedAt: number, fields: object = {}) {
 
 describe('planUpload', () => {
   test('a case that is not on the server becomes revision 1', () => {
-    expect(planUpload(buildLocalEdit(TIME), null)).toMatchObject({ isWriteNeeded: true, document: { revision: 1 } });
+    expect(planUpload(buildLocalEdit(TIME), null)).toMatchObject({
+      isWriteNeeded: true,
+      document: { revision: 1 },
+    });
   });
 
   test('an edit of the current revision wins although its clock is behind', () => {
     const plan = planUpload(buildLocalEdit(0, { baseRevision: 2 }), buildServerEdit(TIME));
-    expect(plan).toMatchObject({ document: { revision: 3, content: { notes: 'local' } }, conflictCopy: null, overwritten: null });
+    expect(plan).toMatchObject({
+      document: { revision: 3, content: { notes: 'local' } },
+      conflictCopy: null,
+      overwritten: null,
+    });
   });
 
   test('a local loser 59,999 ms older becomes a conflict copy', () => {
@@ -51,37 +58,62 @@ describe('planUpload', () => {
   });
 
   test("the server's version wins a tie", () => {
-    expect(planUpload(buildLocalEdit(TIME), buildServerEdit(TIME)).document.content).toMatchObject({ notes: 'server' });
+    expect(planUpload(buildLocalEdit(TIME), buildServerEdit(TIME)).document.content).toMatchObject({
+      notes: 'server',
+    });
   });
 
   test('a loser with the same findings leaves nothing behind', () => {
-    const serverEdit = buildServerEdit(TIME, { content: { ...original, notes: 'local', updatedAt: TIME } });
-    expect(planUpload(buildLocalEdit(TIME - 1), serverEdit)).toMatchObject({ conflictCopy: null, overwritten: null });
+    const serverEdit = buildServerEdit(TIME, {
+      content: { ...original, notes: 'local', updatedAt: TIME },
+    });
+    expect(planUpload(buildLocalEdit(TIME - 1), serverEdit)).toMatchObject({
+      conflictCopy: null,
+      overwritten: null,
+    });
   });
 
   test('a losing tombstone makes no copy', () => {
     const deletion = buildLocalEdit(0, { content: createTombstone(original, TIME - 1) });
-    expect(planUpload(deletion, buildServerEdit(TIME))).toMatchObject({ isWriteNeeded: false, conflictCopy: null, overwritten: null });
+    expect(planUpload(deletion, buildServerEdit(TIME))).toMatchObject({
+      isWriteNeeded: false,
+      conflictCopy: null,
+      overwritten: null,
+    });
   });
 
   test('an edit that loses to a tombstone becomes a conflict copy', () => {
     const deletion = buildServerEdit(0, { content: createTombstone(original, TIME) });
-    expect(planUpload(buildLocalEdit(TIME - 1), deletion).conflictCopy?.content).toMatchObject({ notes: 'local' });
+    expect(planUpload(buildLocalEdit(TIME - 1), deletion).conflictCopy?.content).toMatchObject({
+      notes: 'local',
+    });
   });
 
   test('an edit that the server applied, and another device superseded, is not written again', () => {
     const laterEdit = buildServerEdit(0, { revision: 3, editIds: ['first', 'local', 'server'] });
-    expect(planUpload(buildLocalEdit(TIME), laterEdit)).toEqual({ document: laterEdit, isWriteNeeded: false, conflictCopy: null, overwritten: null });
+    expect(planUpload(buildLocalEdit(TIME), laterEdit)).toEqual({
+      document: laterEdit,
+      isWriteNeeded: false,
+      conflictCopy: null,
+      overwritten: null,
+    });
   });
 
   test("an edit after a lost response does not conflict with the device's own write", () => {
     const secondEdit = buildLocalEdit(TIME + 1, { editIds: ['first', 'server', 'local'] });
-    expect(planUpload(secondEdit, buildServerEdit(TIME))).toMatchObject({ isWriteNeeded: true, conflictCopy: null, overwritten: null });
+    expect(planUpload(secondEdit, buildServerEdit(TIME))).toMatchObject({
+      isWriteNeeded: true,
+      conflictCopy: null,
+      overwritten: null,
+    });
   });
 });
 
 test('mergeEditIds keeps the latest 50 IDs', () => {
-  const editIds = mergeEditIds(Array.from({ length: 50 }, (_, index) => `${index}`), ['new']);
+  const editIds = mergeEditIds(
+    Array.from({ length: 50 }, (_, index) => `${index}`),
+    ['new'],
+  );
   expect([editIds.length, editIds[0], editIds[49]]).toEqual([50, '1', 'new']);
 });
 

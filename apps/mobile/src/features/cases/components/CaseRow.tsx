@@ -9,6 +9,7 @@ import {
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { CellImage, formatRecentDate, ListRow } from '@/components';
+import { CaseSyncBadge } from '@/features/sync/components/CaseSyncBadge';
 import type { CaseEntry } from '@/stores/case-store';
 
 interface CaseRowProps {
@@ -30,6 +31,7 @@ export const CaseRow = memo(function CaseRow({ entry }: CaseRowProps) {
       title={getCaseLabel(savedCase)}
       subtitle={details.join(' · ')}
       leading={<CellImage cellCode={MODE_ARTWORK[savedCase.mode]} size={40} />}
+      trailing={<CaseSyncBadge entry={entry} />}
       onPress={() => router.navigate(`/cases/${savedCase.id}`)}
     />
   );

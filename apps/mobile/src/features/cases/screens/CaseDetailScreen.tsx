@@ -9,6 +9,7 @@ import { Button, Columns, Row, Screen } from '@/components';
 import { ResultSummary } from '@/features/results/ResultSummary';
 import { ResultTable } from '@/features/results/ResultTable';
 import { CaseRoute } from '@/features/routing/CaseRoute';
+import { CaseSyncNotices } from '@/features/sync/components/CaseSyncNotices';
 import type { CaseEntry } from '@/stores/case-store';
 import { useStores } from '@/stores/store-hooks';
 import { useOpenDrafts } from '@/stores/use-open-drafts';
@@ -69,6 +70,7 @@ function CaseDetail({ entry }: { entry: CaseEntry }) {
         </Row>
       }
     >
+      <CaseSyncNotices entry={entry} />
       {workingCopy && <DraftCard draft={workingCopy} />}
       <Columns
         first={

@@ -7,6 +7,7 @@ import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, EmptyState, Screen, SkeletonRows, Text, useAnnouncement } from '@/components';
 import { CasesExportButton } from '@/features/export/CasesExportButton';
+import { useSyncRefreshControl } from '@/features/sync/use-sync-now';
 import type { CaseEntry } from '@/stores/case-store';
 import { useCases } from '@/stores/store-hooks';
 import { useOpenDrafts } from '@/stores/use-open-drafts';
@@ -27,6 +28,7 @@ export function CaseListScreen() {
   const entries = useCases((state) => state.entries);
   const isFullyLoaded = useCases((state) => state.isFullyLoaded);
   const drafts = useOpenDrafts();
+  const refreshControl = useSyncRefreshControl();
   const listRef = useRef<FlashListRef<CaseEntry>>(null);
   const [filter, setFilter] = useState(EMPTY_CASE_FILTER);
   const matches = useMemo(() => filterCases(entries, filter), [entries, filter]);
@@ -80,6 +82,7 @@ export function CaseListScreen() {
       <FlashList
         ref={listRef}
         data={matches}
+        refreshControl={refreshControl}
         keyExtractor={(entry) => entry.savedCase.id}
         renderItem={({ item, index }) => (
           <CaseListItem entry={item} isFirst={index === 0} isLast={index === matches.length - 1} />

@@ -1,6 +1,17 @@
-import { connectDevice, connectTwoDevices, interceptStep, OTHER_USER, syncInOrder, USER } from './sync-setup';
+import {
+  connectDevice,
+  connectTwoDevices,
+  interceptStep,
+  OTHER_USER,
+  syncInOrder,
+  USER,
+} from './sync-setup';
 
-const listServerNotes = ({ server }, user) => server.listDocuments(user.id).map(({ content }) => content.notes).sort();
+const listServerNotes = ({ server }, user) =>
+  server
+    .listDocuments(user.id)
+    .map(({ content }) => content.notes)
+    .sort();
 
 describe('a shared device', () => {
   async function switchFromAToB() {
@@ -10,7 +21,9 @@ describe('a shared device', () => {
     await tablet.createCase('Pending for A');
     await tablet.stores.account.setUser(null);
     await tablet.stores.account.setUser(OTHER_USER);
-    await tablet.engine.adoptCases(OTHER_USER.id, [...tablet.stores.cases.getState().records.keys()]);
+    await tablet.engine.adoptCases(OTHER_USER.id, [
+      ...tablet.stores.cases.getState().records.keys(),
+    ]);
     await tablet.createCase('Saved by B');
     await syncInOrder(tablet);
     return tablet;
@@ -101,7 +114,10 @@ describe('a deleted account', () => {
     await phone.deleteCase(await phone.createCase('Deleted'));
     phone.startEdit(caseId, 'Unsaved');
     await releaseCases(phone);
-    expect([phone.listNotes(), phone.stores.drafts.getDraft(caseId)?.notes]).toEqual([['Original'], 'Unsaved']);
+    expect([phone.listNotes(), phone.stores.drafts.getDraft(caseId)?.notes]).toEqual([
+      ['Original'],
+      'Unsaved',
+    ]);
     expect([...phone.storage.values].join()).not.toContain(USER.id);
   });
 
@@ -132,6 +148,9 @@ describe('a deleted account', () => {
     await tablet.stores.account.setUser(OTHER_USER);
     await syncInOrder(tablet);
 
-    expect([tablet.listNotes(), tablet.listOverwrittenNotes()]).toEqual([['Original'], ['Never uploaded']]);
+    expect([tablet.listNotes(), tablet.listOverwrittenNotes()]).toEqual([
+      ['Original'],
+      ['Never uploaded'],
+    ]);
   });
 });

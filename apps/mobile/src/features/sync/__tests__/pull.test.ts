@@ -35,7 +35,8 @@ describe('pulls', () => {
 
   test('a pull does not read the cases before the overlap again', async () => {
     const phone = await connectDevice();
-    for (let index = 0; index < 120; index++) putServerCase(phone.server, 'Old', Date.now() - 60_001);
+    for (let index = 0; index < 120; index++)
+      putServerCase(phone.server, 'Old', Date.now() - 60_001);
     putServerCase(phone.server, 'Recent');
     await syncInOrder(phone);
     putServerCase(phone.server, 'New');

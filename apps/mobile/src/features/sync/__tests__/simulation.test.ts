@@ -18,7 +18,9 @@ const OPERATION_WEIGHTS: Record<Operation['type'], number> = {
   wait: 2,
 };
 
-const operationTypes = Object.entries(OPERATION_WEIGHTS).flatMap(([type, weight]) => Array(weight).fill(type));
+const operationTypes = Object.entries(OPERATION_WEIGHTS).flatMap(([type, weight]) =>
+  Array(weight).fill(type),
+);
 
 const operation: fc.Arbitrary<Operation> = fc.noBias(
   fc.record({
@@ -45,23 +47,37 @@ async function simulate(operations: readonly Operation[]) {
   };
 }
 
-beforeEach(() => jest.useFakeTimers({ now: Date.UTC(2027, 0, 8), doNotFake: ['setImmediate', 'nextTick'] }));
+beforeEach(() =>
+  jest.useFakeTimers({ now: Date.UTC(2027, 0, 8), doNotFake: ['setImmediate', 'nextTick'] }),
+);
 
 test('three devices converge through 1,000 schedules, with no edit lost or duplicated', async () => {
   const scheduleCounts = { withCopy: 0, withRestorable: 0 };
 
   await fc.assert(
     fc.asyncProperty(schedule, async (operations) => {
-      const { devices, documents, savedCases, conflictCopies, restorableNotes, expectedNotes, createdCaseIds } = await simulate(operations);
+      const {
+        devices,
+        documents,
+        savedCases,
+        conflictCopies,
+        restorableNotes,
+        expectedNotes,
+        createdCaseIds,
+      } = await simulate(operations);
 
-      const serverRecords = Object.fromEntries(documents.map((document) => [document.content.id, createSyncedRecord(document, USER.id)]));
+      const serverRecords = Object.fromEntries(
+        documents.map((document) => [document.content.id, createSyncedRecord(document, USER.id)]),
+      );
       for (const device of devices) {
         expect(Object.fromEntries(device.stores.cases.getState().records)).toEqual(serverRecords);
       }
 
       const currentNotes = savedCases.map(({ notes }) => notes);
       expect([...new Set(currentNotes)]).toEqual(currentNotes);
-      expect(savedCases.filter(({ id, conflictOf }) => !conflictOf && !createdCaseIds.includes(id))).toEqual([]);
+      expect(
+        savedCases.filter(({ id, conflictOf }) => !conflictOf && !createdCaseIds.includes(id)),
+      ).toEqual([]);
 
       const keptNotes = [...currentNotes, ...restorableNotes];
       expect([...expectedNotes].filter((notes) => !keptNotes.includes(notes))).toEqual([]);
@@ -80,7 +96,9 @@ test('three devices converge through 1,000 schedules, with no edit lost or dupli
 test('a device never conflicts with itself, whatever the network and its clock do', async () => {
   await fc.assert(
     fc.asyncProperty(schedule, async (operations) => {
-      const { conflictCopies, restorableNotes } = await simulate(operations.map((step) => ({ ...step, deviceIndex: 0 })));
+      const { conflictCopies, restorableNotes } = await simulate(
+        operations.map((step) => ({ ...step, deviceIndex: 0 })),
+      );
       expect([...conflictCopies, ...restorableNotes]).toEqual([]);
     }),
     { numRuns: 200 },

@@ -1,4 +1,8 @@
-import { createFakeCaseRemote, createFakeCaseServer, type RequestStep } from '@test/fakes/fake-case-remote';
+import {
+  createFakeCaseRemote,
+  createFakeCaseServer,
+  type RequestStep,
+} from '@test/fakes/fake-case-remote';
 import { createMemoryStorage } from '@test/fakes/memory-storage';
 import { createSyncDevice, type SyncDevice } from '@test/fixtures/sync-device';
 import { OVERLAP_MICROS } from '../engine/pull-cases';
@@ -8,7 +12,19 @@ import { CaseRemoteError } from '@/services/case-remote';
 export const DEVICE_COUNT = 3;
 
 export interface Operation {
-  type: 'create' | 'edit' | 'startEdit' | 'saveEdit' | 'delete' | 'sync' | 'deliver' | 'drop' | 'toggleOutage' | 'restart' | 'skewClock' | 'wait';
+  type:
+    | 'create'
+    | 'edit'
+    | 'startEdit'
+    | 'saveEdit'
+    | 'delete'
+    | 'sync'
+    | 'deliver'
+    | 'drop'
+    | 'toggleOutage'
+    | 'restart'
+    | 'skewClock'
+    | 'wait';
   deviceIndex: number;
   /** Selects the case or the request that the operation applies to. */
   choice: number;
@@ -44,9 +60,14 @@ export async function createSimulation() {
     remote.controls.beforeStep = async (step) => {
       if (outages[index]) throw new CaseRemoteError('unreachable');
       if (!isNetworkScheduled) return;
-      await new Promise<void>((resolve, reject) => pendingSteps.push({ step, sentAt: Date.now(), resolve, reject }));
+      await new Promise<void>((resolve, reject) =>
+        pendingSteps.push({ step, sentAt: Date.now(), resolve, reject }),
+      );
     };
-    const environment = { getNow: () => Date.now() + clockOffsets[index], createId: () => `id-${++sequence}` };
+    const environment = {
+      getNow: () => Date.now() + clockOffsets[index],
+      createId: () => `id-${++sequence}`,
+    };
     return createSyncDevice({ remote, user: USER, storage, environment });
   }
 
@@ -88,24 +109,35 @@ export async function createSimulation() {
     const draftId = choose(device.stores.drafts.getState().drafts)?.id;
 
     if (type === 'create') await createCase(device);
-    if ((type === 'edit' || type === 'startEdit') && caseId) device.startEdit(caseId, `notes-${++sequence}`);
+    if ((type === 'edit' || type === 'startEdit') && caseId)
+      device.startEdit(caseId, `notes-${++sequence}`);
     if (type === 'edit' && caseId) await saveEdit(device, caseId);
     if (type === 'saveEdit' && draftId) await saveEdit(device, draftId);
     if (type === 'delete' && caseId) await deleteCase(device, caseId);
     if (type === 'sync') void device.engine.syncNow();
-    if (type === 'deliver') settleSteps(pendingSteps.filter((_, index) => index % 4 !== choice % 5), true);
+    if (type === 'deliver')
+      settleSteps(
+        pendingSteps.filter((_, index) => index % 4 !== choice % 5),
+        true,
+      );
     if (type === 'drop' && pendingSteps.length > 0) settleSteps([choose(pendingSteps)], false);
     if (type === 'toggleOutage') outages[deviceIndex] = !outages[deviceIndex];
     if (type === 'skewClock') clockOffsets[deviceIndex] += choice % 2 ? durationMs : -durationMs;
     if (type === 'restart') {
       device.engine.closeSession();
-      devices[deviceIndex] = await startDevice(deviceIndex, createMemoryStorage(device.storage.values));
+      devices[deviceIndex] = await startDevice(
+        deviceIndex,
+        createMemoryStorage(device.storage.values),
+      );
     }
     if (type === 'wait') {
       jest.advanceTimersByTime(durationMs);
       // The server gives up on a commit within the overlap.
       const deadline = Date.now() - OVERLAP_MICROS / 1000;
-      settleSteps(pendingSteps.filter(({ step, sentAt }) => step === 'commit' && sentAt < deadline), false);
+      settleSteps(
+        pendingSteps.filter(({ step, sentAt }) => step === 'commit' && sentAt < deadline),
+        false,
+      );
     }
     await flushPromises();
   }
@@ -127,5 +159,11 @@ export async function createSimulation() {
     await syncAllDevices();
   }
 
-  return { devices, createdCaseIds, expectedNotes, runSchedule, listDocuments: () => server.listDocuments(USER.id) };
+  return {
+    devices,
+    createdCaseIds,
+    expectedNotes,
+    runSchedule,
+    listDocuments: () => server.listDocuments(USER.id),
+  };
 }

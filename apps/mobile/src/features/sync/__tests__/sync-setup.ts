@@ -36,7 +36,11 @@ export async function connectTwoDevices() {
 }
 
 /** Runs `action` once, when a request of the device next reaches `step`. */
-export function interceptStep({ controls }: Device, step: RequestStep, action: () => unknown): void {
+export function interceptStep(
+  { controls }: Device,
+  step: RequestStep,
+  action: () => unknown,
+): void {
   controls.beforeStep = async (currentStep) => {
     if (currentStep !== step) return;
     controls.beforeStep = async () => {};

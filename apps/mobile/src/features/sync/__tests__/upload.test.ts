@@ -1,6 +1,13 @@
 import { getUploadFailure } from '../engine/sync-status';
 import { applyConflictCopy, keepConflictCopy, restoreVersion } from '../version-actions';
-import { connectDevice, connectTwoDevices, dropNextResponse, interceptStep, syncInOrder, USER } from './sync-setup';
+import {
+  connectDevice,
+  connectTwoDevices,
+  dropNextResponse,
+  interceptStep,
+  syncInOrder,
+  USER,
+} from './sync-setup';
 
 const DAY_MS = 86_400_000;
 
@@ -25,7 +32,10 @@ describe('uploads', () => {
     const caseId = await phone.createCase('First');
     interceptStep(phone, 'response', () => phone.editCase(caseId, 'Second'));
     await syncInOrder(phone);
-    expect(phone.getEntry(caseId).record).toMatchObject({ syncState: 'pending', content: { notes: 'Second' } });
+    expect(phone.getEntry(caseId).record).toMatchObject({
+      syncState: 'pending',
+      content: { notes: 'Second' },
+    });
   });
 
   test('a lost response followed by another edit makes no conflict', async () => {
@@ -63,7 +73,10 @@ describe('uploads', () => {
     const acceptedId = await phone.createCase('Accepted');
     phone.controls.rejectedCaseIds.add(rejectedId);
     await syncInOrder(phone);
-    const failure = getUploadFailure(phone.engine.status.getState(), phone.getEntry(rejectedId).record);
+    const failure = getUploadFailure(
+      phone.engine.status.getState(),
+      phone.getEntry(rejectedId).record,
+    );
     expect(failure?.reason).toBe('rejected');
     expect(phone.getEntry(acceptedId).record.syncState).toBe('synced');
   });
@@ -115,7 +128,10 @@ describe('conflict copies', () => {
     await syncInOrder(other);
     dropNextResponse(resolver);
     await syncInOrder(resolver, resolver, other);
-    expect([phone.listNotes(), tablet.listNotes()]).toEqual([['Phone', 'Tablet'], ['Phone', 'Tablet']]);
+    expect([phone.listNotes(), tablet.listNotes()]).toEqual([
+      ['Phone', 'Tablet'],
+      ['Phone', 'Tablet'],
+    ]);
   });
 
   test('a pull leaves a working copy alone, and its save is a concurrent edit', async () => {
@@ -133,7 +149,10 @@ describe('conflict copies', () => {
     await syncInOrder(tablet, phone, tablet);
     await keepConflictCopy(phone.stores, findConflictCopy(phone));
     await syncInOrder(phone, tablet);
-    expect([findConflictCopy(tablet), tablet.listNotes()]).toEqual([undefined, ['Phone', 'Tablet']]);
+    expect([findConflictCopy(tablet), tablet.listNotes()]).toEqual([
+      undefined,
+      ['Phone', 'Tablet'],
+    ]);
   });
 
   test('using the copy leaves one case, and its earlier version restorable', async () => {

@@ -18,7 +18,11 @@ export function CaseSyncBadge({ entry: { record, savedCase } }: CaseSyncBadgePro
   if (hasConflictCopy) return <Badge label="Conflict" tone="error" />;
   if (isOverwritten) return <Badge label="Edit replaced" tone="warning" />;
   if (record.syncState === 'pending') {
-    return isRefused ? <Badge label="Refused" tone="error" /> : <Badge label="Pending" tone="warning" />;
+    return isRefused ? (
+      <Badge label="Refused" tone="error" />
+    ) : (
+      <Badge label="Pending" tone="warning" />
+    );
   }
   if (record.syncState === 'synced') return <Badge label="Synced" />;
   // While nobody is signed in, every visible case is on this device only, and the pill says so.

@@ -21,7 +21,9 @@ function RefusalNotice({ message }: { message: string }) {
       tone="error"
       title="Not uploaded"
       message={`${message} It is safe on this device, and Cytally keeps trying.`}
-      actions={<Button label="Try now" variant="outline" isCompact isBusy={isSyncing} onPress={syncNow} />}
+      actions={
+        <Button label="Try now" variant="outline" isCompact isBusy={isSyncing} onPress={syncNow} />
+      }
     />
   );
 }
@@ -33,7 +35,14 @@ function ConflictNotice({ title, copyId }: { title: string; copyId: string }) {
       icon={GitCompareArrows}
       title={title}
       message="Two devices changed the case within a minute. The earlier change was kept as a copy."
-      actions={<Button label="Compare versions" variant="outline" isCompact onPress={() => router.navigate(`/cases/${copyId}/conflict`)} />}
+      actions={
+        <Button
+          label="Compare versions"
+          variant="outline"
+          isCompact
+          onPress={() => router.navigate(`/cases/${copyId}/conflict`)}
+        />
+      }
     />
   );
 }
@@ -45,7 +54,14 @@ function OverwrittenNotice({ version }: { version: OverwrittenVersion }) {
       icon={History}
       title="An edit was replaced"
       message={`You can restore the version of ${formatDateTime(version.savedCase.updatedAt)} on this device until ${formatDay(getVersionExpiry(version))}.`}
-      actions={<Button label="Compare and restore" variant="outline" isCompact onPress={() => router.navigate(`/sync/${version.editId}`)} />}
+      actions={
+        <Button
+          label="Compare and restore"
+          variant="outline"
+          isCompact
+          onPress={() => router.navigate(`/sync/${version.editId}`)}
+        />
+      }
     />
   );
 }
@@ -59,7 +75,9 @@ export function CaseSyncNotices({ entry: { record, savedCase } }: CaseSyncNotice
   return (
     <>
       {refusalMessage && <RefusalNotice message={refusalMessage} />}
-      {savedCase.conflictOf && <ConflictNotice title="This is a conflict copy" copyId={savedCase.id} />}
+      {savedCase.conflictOf && (
+        <ConflictNotice title="This is a conflict copy" copyId={savedCase.id} />
+      )}
       {copies.map(({ savedCase: { id } }) => (
         <ConflictNotice key={id} title="This case has a conflict copy" copyId={id} />
       ))}

@@ -25,7 +25,14 @@ export function LocalCaseNotice({ caseId, user }: LocalCaseNoticeProps) {
         icon={PHASE_APPEARANCES.local.icon}
         title="On this device only"
         message="This case is in no account, so anyone who uses this device can see it."
-        actions={<Button label="Add to my account" variant="outline" isCompact onPress={() => setIsConfirming(true)} />}
+        actions={
+          <Button
+            label="Add to my account"
+            variant="outline"
+            isCompact
+            onPress={() => setIsConfirming(true)}
+          />
+        }
       />
       <ConfirmationSheet
         isVisible={isConfirming}

@@ -14,7 +14,9 @@ function PendingRow({ record }: { record: CaseRecord }) {
   const refusalMessage = useRefusalMessage(record);
   const time = formatDateTime(content.updatedAt);
   if (content.deleted) {
-    return <ListRow icon={Trash2} title="Deleted case" subtitle={refusalMessage ?? `Deleted ${time}`} />;
+    return (
+      <ListRow icon={Trash2} title="Deleted case" subtitle={refusalMessage ?? `Deleted ${time}`} />
+    );
   }
   const { icon, tone } = PHASE_APPEARANCES[refusalMessage ? 'blocked' : 'pending'];
   return (

@@ -15,7 +15,14 @@ export function ReviewNotice() {
       icon={GitCompareArrows}
       title={editCount === 1 ? 'An edit was replaced' : `${editCount} edits were replaced`}
       message="When two devices change the same case, the later change wins. The other one was kept for you."
-      actions={<Button label="Review" variant="outline" isCompact onPress={() => router.navigate('/sync')} />}
+      actions={
+        <Button
+          label="Review"
+          variant="outline"
+          isCompact
+          onPress={() => router.navigate('/sync')}
+        />
+      }
     />
   );
 }

@@ -13,7 +13,12 @@ interface VersionComparisonProps {
 }
 
 /** Two versions of a case side by side, in the fields where they differ. */
-export function VersionComparison({ current, other, otherTitle, explanation }: VersionComparisonProps) {
+export function VersionComparison({
+  current,
+  other,
+  otherTitle,
+  explanation,
+}: VersionComparisonProps) {
   const styles = useThemedStyles();
   const columns = [
     ...(current ? [{ title: 'Current', savedCase: current }] : []),
@@ -46,7 +51,10 @@ export function VersionComparison({ current, other, otherTitle, explanation }: V
           <View
             key={label}
             accessible
-            aria-label={[label, ...columns.map(({ title }, index) => `${title}: ${values[index] ?? 'empty'}`)].join('. ')}
+            aria-label={[
+              label,
+              ...columns.map(({ title }, index) => `${title}: ${values[index] ?? 'empty'}`),
+            ].join('. ')}
             style={styles.row}
           >
             <Text variant="caption" color="neutral" isStrong>
@@ -54,7 +62,12 @@ export function VersionComparison({ current, other, otherTitle, explanation }: V
             </Text>
             <View style={styles.columns}>
               {values.map((value, index) => (
-                <Text key={index} variant="detail" color={value === null ? 'neutral' : 'primary'} style={styles.column}>
+                <Text
+                  key={index}
+                  variant="detail"
+                  color={value === null ? 'neutral' : 'primary'}
+                  style={styles.column}
+                >
                   {value ?? 'Empty'}
                 </Text>
               ))}
@@ -64,7 +77,9 @@ export function VersionComparison({ current, other, otherTitle, explanation }: V
       </ListGroup>
       {current && (
         <Text variant="caption" color="neutral" isCentered>
-          {rows.length > 0 ? 'Everything else is the same in both.' : 'The two versions are the same.'}
+          {rows.length > 0
+            ? 'Everything else is the same in both.'
+            : 'The two versions are the same.'}
         </Text>
       )}
     </>

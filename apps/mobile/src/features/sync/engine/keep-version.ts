@@ -7,5 +7,9 @@ export function keepVersion(
   version: Omit<OverwrittenVersion, 'schemaVersion' | 'overwrittenAt'>,
 ): Promise<void> {
   const overwrittenAt = environment.getNow();
-  return overwrittenVersions.putVersion({ ...version, schemaVersion: SCHEMA_VERSION, overwrittenAt });
+  return overwrittenVersions.putVersion({
+    ...version,
+    schemaVersion: SCHEMA_VERSION,
+    overwrittenAt,
+  });
 }

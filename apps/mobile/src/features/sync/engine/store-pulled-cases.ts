@@ -20,7 +20,12 @@ async function keepUnownedEdit(
 ) {
   const editId = getEditId(record);
   if (record.content.deleted || document.editIds.includes(editId)) return;
-  await keepVersion(stores, { ownerId: record.ownerId, editId, savedCase: record.content, isReviewed: false });
+  await keepVersion(stores, {
+    ownerId: record.ownerId,
+    editId,
+    savedCase: record.content,
+    isReviewed: false,
+  });
 }
 
 /** Resolves when the cases are stored, with `unreadableCaseIds` updated for them. */

@@ -4,7 +4,17 @@ import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Replace from 'lucide-react-native/icons/replace';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import { Button, ConfirmationSheet, EmptyState, ListGroup, ListRow, navigateBack, Screen, Section, useToast } from '@/components';
+import {
+  Button,
+  ConfirmationSheet,
+  EmptyState,
+  ListGroup,
+  ListRow,
+  navigateBack,
+  Screen,
+  Section,
+  useToast,
+} from '@/components';
 import { CaseRoute } from '@/features/routing/CaseRoute';
 import type { CaseEntry } from '@/stores/case-store';
 import { useCaseEntry, useStores } from '@/stores/store-hooks';
@@ -19,7 +29,9 @@ function ConflictResolution({ copy, originalId }: { copy: CaseEntry; originalId:
   const showToast = useToast();
   const original = useCaseEntry(originalId);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const isBlocked = [copy.savedCase.id, originalId].some((caseId) => hasUnsavedChanges(stores, caseId));
+  const isBlocked = [copy.savedCase.id, originalId].some((caseId) =>
+    hasUnsavedChanges(stores, caseId),
+  );
 
   function keepCopy(): void {
     navigateBack();
@@ -120,7 +132,11 @@ export function ConflictScreen() {
   return (
     <CaseRoute title={TITLE}>
       {(entry) =>
-        entry.savedCase.conflictOf === null ? <NoConflictScreen /> : <ConflictResolution copy={entry} originalId={entry.savedCase.conflictOf} />
+        entry.savedCase.conflictOf === null ? (
+          <NoConflictScreen />
+        ) : (
+          <ConflictResolution copy={entry} originalId={entry.savedCase.conflictOf} />
+        )
       }
     </CaseRoute>
   );

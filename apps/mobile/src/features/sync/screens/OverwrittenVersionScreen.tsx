@@ -2,7 +2,16 @@ import { getVersionExpiry, VERSION_RETENTION_DAYS, type OverwrittenVersion } fro
 import { useLocalSearchParams } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
 import { useEffect, useState } from 'react';
-import { Button, ConfirmationSheet, formatDay, navigateBack, NotFoundScreen, Screen, SkeletonRows, useToast } from '@/components';
+import {
+  Button,
+  ConfirmationSheet,
+  formatDay,
+  navigateBack,
+  NotFoundScreen,
+  Screen,
+  SkeletonRows,
+  useToast,
+} from '@/components';
 import { useCaseEntry, useCases, useStores } from '@/stores/store-hooks';
 import { UnsavedChangesNotice } from '../components/UnsavedChangesNotice';
 import { VersionComparison } from '../components/VersionComparison';
@@ -20,7 +29,8 @@ function VersionReview({ version }: { version: OverwrittenVersion }) {
   const expiryDay = formatDay(getVersionExpiry(version));
 
   useEffect(() => {
-    if (!version.isReviewed) void stores.overwrittenVersions.putVersion({ ...version, isReviewed: true });
+    if (!version.isReviewed)
+      void stores.overwrittenVersions.putVersion({ ...version, isReviewed: true });
   }, [stores, version]);
 
   function handleRestore(): void {
@@ -39,9 +49,24 @@ function VersionReview({ version }: { version: OverwrittenVersion }) {
     <Screen
       header={{
         title: TITLE,
-        actions: <Button label="Discard" variant="plain" isCompact maxFontScale={1.2} onPress={() => setIsConfirmingDiscard(true)} />,
+        actions: (
+          <Button
+            label="Discard"
+            variant="plain"
+            isCompact
+            maxFontScale={1.2}
+            onPress={() => setIsConfirmingDiscard(true)}
+          />
+        ),
       }}
-      footer={<Button label="Restore replaced version" icon={History} disabled={isBlocked} onPress={handleRestore} />}
+      footer={
+        <Button
+          label="Restore replaced version"
+          icon={History}
+          disabled={isBlocked}
+          onPress={handleRestore}
+        />
+      }
     >
       {isBlocked && <UnsavedChangesNotice />}
       <VersionComparison
