@@ -139,7 +139,7 @@ describe('documents that only the server writes', () => {
     await assertFails(owner.doc(`users/${ownerId}`).set({ status: 'active' }));
   });
 
-  test.each(['users', 'signInCodes', 'redemptions', 'grantMarkers'])(
+  test.each(['users', 'signInRequests', 'redemptions', 'grantMarkers'])(
     '%s is closed',
     async (name) => {
       await assertFails(owner.collection(name).get());

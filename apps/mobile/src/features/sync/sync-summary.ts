@@ -22,7 +22,7 @@ export interface SyncSummary {
 }
 
 const BLOCKED_MESSAGES: Record<Exclude<CaseRemoteFailure, 'unreachable'>, string> = {
-  signedOut: 'Your session has ended. Sign out in Settings, then sign in again.',
+  signedOut: 'Your session has ended, so you need to sign in again.',
   accountRefused: 'The server does not accept this account. It may have been deleted.',
   rejected: 'The server refused the request. Cytally keeps trying.',
 };

@@ -29,6 +29,7 @@ export function SyncStatusCard() {
   const { tints } = useTheme();
   const { phase, title, message } = useSyncSummary();
   const pulledAt = useSyncStatus((status) => status.pulledAt);
+  const isSessionExpired = useSyncStatus((status) => status.pullFailure === 'signedOut');
   const { icon, tone } = PHASE_APPEARANCES[phase];
   // The title of the pending phase changes with every upload.
   useAnnouncement(phase === 'pending' ? null : title);
@@ -53,7 +54,7 @@ export function SyncStatusCard() {
       <Text variant="detail" color="neutral">
         {message}
       </Text>
-      {phase === 'local' ? <SignInButton /> : <SyncNowButton />}
+      {phase === 'local' || isSessionExpired ? <SignInButton /> : <SyncNowButton />}
     </Card>
   );
 }

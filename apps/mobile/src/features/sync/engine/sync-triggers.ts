@@ -10,7 +10,7 @@ export function startSyncTriggers(engine: SyncEngine, { account, cases }: Stores
     if (focusManager.isFocused()) void engine.requestSync();
   }, POLL_INTERVAL_MS);
   const unsubscribers = [
-    account.subscribe(() => void engine.requestSync()),
+    account.subscribe(() => void engine.syncNow()),
     cases.subscribe(() => {
       if (engine.hasDueUploads()) void engine.requestSync();
     }),

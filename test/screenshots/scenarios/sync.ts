@@ -1,0 +1,96 @@
+import { createTombstone } from '@cytally/domain';
+import type { Page } from '../../browser';
+import { openSignedInApp } from '../../browser/sign-in';
+import { getBackendAdmin } from '../../emulator/support/admin';
+import { buildCaseRecord } from '../../fixtures/cases';
+import { buildOwnedRecord, buildVersionEntry } from '../../fixtures/sync-cases';
+import type { Scenario } from '../scenario';
+
+const user = { id: 'resident', email: 'resident@lab.example' };
+
+const original = buildOwnedRecord(user.id, 'synced', { identifier: 'H27-20931', notes: 'Toxic granulation and Döhle bodies.' });
+const copy = buildOwnedRecord(user.id, 'synced', {
+  identifier: 'H27-20931',
+  specimenSource: 'EDTA venous blood',
+  notes: 'Toxic granulation. Platelet clumps at the feathered edge, so the automated count may be low.',
+  counts: { segmented_neutrophil: 57, band: 3, lymphocyte: 30, monocyte: 7, eosinophil: 3 },
+  updatedAt: original.content.updatedAt - 40_000,
+  conflictOf: original.content.id,
+});
+const overwritten = buildOwnedRecord(user.id, 'synced', { identifier: 'H27-20417', notes: 'Rouleaux.' });
+const deleted = buildOwnedRecord(user.id, 'synced');
+const local = buildCaseRecord({ identifier: 'H27-19880' });
+
+const device = {
+  user,
+  cases: [
+    original,
+    copy,
+    overwritten,
+    local,
+    { ...deleted, content: createTombstone(deleted.content, deleted.content.updatedAt) },
+    buildOwnedRecord(user.id, 'synced', { identifier: 'H27-20102' }),
+    buildOwnedRecord(user.id, 'pending', { identifier: 'BM-27-0114', panel: 'marrow' }),
+  ],
+};
+const entries = [
+  buildVersionEntry(overwritten, { identifier: 'H27-20417', notes: 'Rouleaux. Reviewed with the consultant.', wbc: { perMicroliter: 11_200, excludesNrbc: null } }),
+  buildVersionEntry(deleted, { identifier: 'H27-20033', notes: 'Smudge cells present.' }),
+];
+
+const waitForText = (page: Page, text: string) => page.getByText(text).last().waitFor();
+
+function createOfflineScenario(name: string, url: string, expectedText: string): Scenario {
+  async function prepare(page: Page) {
+    await page.waitForLoadState('networkidle');
+    await page.context().setOffline(true);
+    await waitForText(page, expectedText);
+  }
+  return { name, url, device, entries, prepare };
+}
+
+function createCaseScenario(name: string, url: string, expectedText: string): Scenario {
+  const userTexts = ['H27-20033'];
+  return { name, url, device, entries, userTexts, prepare: (page) => waitForText(page, expectedText) };
+}
+
+/** The rules deny this case, since its mode is not its panel's. */
+async function openWithRefusedCase(page: Page, url: string) {
+  const fields = { id: 'refused', identifier: 'H27-21006', mode: 'marrow' } as const;
+  await openSignedInApp(page, {
+    url,
+    async device({ id }) {
+      const unreadableFields = { revision: 1, syncedAt: new Date() };
+      await getBackendAdmin().firestore.doc(`users/${id}/cases/newer`).set(unreadableFields);
+      return { cases: [buildOwnedRecord(id, 'pending', fields)] };
+    },
+  });
+  await waitForText(page, 'did not accept');
+}
+
+export const scenarios: Scenario[] = [
+  createOfflineScenario('home', '/', 'Offline · 1'),
+  createOfflineScenario('offline', '/sync', 'You are offline'),
+  createCaseScenario('list', '/cases', 'Conflict copy'),
+  createCaseScenario('case-notices', `/cases/${overwritten.content.id}`, 'An edit was replaced'),
+  createCaseScenario('local-case', `/cases/${local.content.id}`, 'On this device only'),
+  createCaseScenario('conflict', `/cases/${copy.content.id}/conflict`, 'Keep both'),
+  createCaseScenario('version', `/sync/version-of-${overwritten.content.id}`, 'Replaced'),
+  createCaseScenario('deleted-version', `/sync/version-of-${deleted.content.id}`, 'been deleted'),
+  { name: 'signed-out', url: '/sync' },
+  {
+    name: 'synced',
+    async prepare(page) {
+      await openSignedInApp(page, { url: '/sync' });
+      await waitForText(page, 'Everything is synced');
+    },
+  },
+  {
+    name: 'refused',
+    async prepare(page) {
+      await openWithRefusedCase(page, '/sync');
+      await waitForText(page, 'could not be downloaded');
+    },
+  },
+  { name: 'refused-case', prepare: (page) => openWithRefusedCase(page, '/cases/refused') },
+];
