@@ -2,7 +2,10 @@ import { expect, test } from '../browser';
 import { openSignedInApp } from '../browser/sign-in';
 import { buildDraft } from '../fixtures/cases';
 
-test('acceptance check 6: a case saved offline is pending, then synced, then on a second device', async ({ page, createDevice }) => {
+test('acceptance check 6: a case saved offline is pending, then synced, then on a second device', async ({
+  page,
+  createDevice,
+}) => {
   const draft = buildDraft({ identifier: 'H27-20931', counts: { band: 100 }, stage: 'result' });
   const user = await openSignedInApp(page, { device: { drafts: [draft] } });
   await expect(page.getByTestId('sync-status')).toHaveText('Synced');

@@ -8,16 +8,23 @@ import type { Scenario } from '../scenario';
 
 const user = { id: 'resident', email: 'resident@lab.example' };
 
-const original = buildOwnedRecord(user.id, 'synced', { identifier: 'H27-20931', notes: 'Toxic granulation and Döhle bodies.' });
+const original = buildOwnedRecord(user.id, 'synced', {
+  identifier: 'H27-20931',
+  notes: 'Toxic granulation and Döhle bodies.',
+});
 const copy = buildOwnedRecord(user.id, 'synced', {
   identifier: 'H27-20931',
   specimenSource: 'EDTA venous blood',
-  notes: 'Toxic granulation. Platelet clumps at the feathered edge, so the automated count may be low.',
+  notes:
+    'Toxic granulation. Platelet clumps at the feathered edge, so the automated count may be low.',
   counts: { segmented_neutrophil: 57, band: 3, lymphocyte: 30, monocyte: 7, eosinophil: 3 },
   updatedAt: original.content.updatedAt - 40_000,
   conflictOf: original.content.id,
 });
-const overwritten = buildOwnedRecord(user.id, 'synced', { identifier: 'H27-20417', notes: 'Rouleaux.' });
+const overwritten = buildOwnedRecord(user.id, 'synced', {
+  identifier: 'H27-20417',
+  notes: 'Rouleaux.',
+});
 const deleted = buildOwnedRecord(user.id, 'synced');
 const local = buildCaseRecord({ identifier: 'H27-19880' });
 
@@ -34,7 +41,11 @@ const device = {
   ],
 };
 const entries = [
-  buildVersionEntry(overwritten, { identifier: 'H27-20417', notes: 'Rouleaux. Reviewed with the consultant.', wbc: { perMicroliter: 11_200, excludesNrbc: null } }),
+  buildVersionEntry(overwritten, {
+    identifier: 'H27-20417',
+    notes: 'Rouleaux. Reviewed with the consultant.',
+    wbc: { perMicroliter: 11_200, excludesNrbc: null },
+  }),
   buildVersionEntry(deleted, { identifier: 'H27-20033', notes: 'Smudge cells present.' }),
 ];
 
@@ -51,7 +62,14 @@ function createOfflineScenario(name: string, url: string, expectedText: string):
 
 function createCaseScenario(name: string, url: string, expectedText: string): Scenario {
   const userTexts = ['H27-20033'];
-  return { name, url, device, entries, userTexts, prepare: (page) => waitForText(page, expectedText) };
+  return {
+    name,
+    url,
+    device,
+    entries,
+    userTexts,
+    prepare: (page) => waitForText(page, expectedText),
+  };
 }
 
 /** The rules deny this case, since its mode is not its panel's. */

@@ -107,6 +107,11 @@ export function isDraftUnchanged(draft: Draft): boolean {
   );
 }
 
+/** A length limit can cut an emoji in half. The lone surrogate has no UTF-8 form to upload. */
+function cleanText(text: string): string {
+  return text.replace(/[\ud800-\udfff]/gu, '').trim();
+}
+
 /** `autoLabel` is used only by the first save. */
 export function completeDraft(
   draft: Draft,
@@ -123,9 +128,9 @@ export function completeDraft(
     mode: getPanelMode(draft.panel),
     panel: draft.panel,
     target: draft.target,
-    identifier: draft.identifier.trim(),
-    specimenSource: draft.specimenSource.trim(),
-    notes: draft.notes.trim(),
+    identifier: cleanText(draft.identifier),
+    specimenSource: cleanText(draft.specimenSource),
+    notes: cleanText(draft.notes),
     autoLabel: previous?.autoLabel ?? autoLabel,
     eventLog: draft.eventLog,
     counts,

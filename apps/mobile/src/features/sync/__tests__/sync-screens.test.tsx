@@ -21,7 +21,11 @@ function listServerNotes({ backend }) {
 async function renderLosingEdit(gapMs: number) {
   const record = buildOwnedRecord(user.id, 'pending', { identifier: 'H27-20931', notes: 'Mine' });
   const backend = createFakeBackend();
-  const content = { ...record.content, notes: 'Theirs', updatedAt: record.content.updatedAt + gapMs };
+  const content = {
+    ...record.content,
+    notes: 'Theirs',
+    updatedAt: record.content.updatedAt + gapMs,
+  };
   backend.cases.server.putDocument(user.id, { content, revision: 1, editIds: ['theirs'] });
   const services = await renderApp({ user, cases: [record], services: { backend } });
   await advanceTime();
@@ -70,7 +74,12 @@ test('Case Detail shows why an upload was refused, until a retry succeeds', asyn
   const record = buildOwnedRecord(user.id, 'pending');
   const backend = createFakeBackend();
   backend.cases.controls.rejectedCaseIds.add(record.content.id);
-  await renderApp({ user, cases: [record], url: `/cases/${record.content.id}`, services: { backend } });
+  await renderApp({
+    user,
+    cases: [record],
+    url: `/cases/${record.content.id}`,
+    services: { backend },
+  });
   await advanceTime();
   expect(screen.getByText(/The server did not accept this version/)).toBeOnTheScreen();
 
@@ -91,7 +100,9 @@ test('a case that was left out at sign-in can be added to the account', async ()
 describe('a conflict', () => {
   test('the comparison shows both versions', async () => {
     await openConflict();
-    expect(screen.getByLabelText('Morphology notes. Current: Theirs. Copy: Mine')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('Morphology notes. Current: Theirs. Copy: Mine'),
+    ).toBeOnTheScreen();
   });
 
   test('keeping both clears the mark', async () => {

@@ -2,7 +2,14 @@ import { buildSavedCase } from '@test/fixtures/cases';
 import { listComparisonRows } from '../comparison-rows';
 import { getSyncSummary } from '../sync-summary';
 
-const SYNCED = { isSignedIn: true, isOnline: true, isFullyLoaded: true, hasPulled: true, pullFailure: null, pendingCount: 0 };
+const SYNCED = {
+  isSignedIn: true,
+  isOnline: true,
+  isFullyLoaded: true,
+  hasPulled: true,
+  pullFailure: null,
+  pendingCount: 0,
+};
 
 test.each<[object, string]>([
   [{}, 'Synced'],
@@ -20,7 +27,10 @@ test.each<[object, string]>([
 
 describe('listComparisonRows', () => {
   test('lists only what differs', () => {
-    const first = buildSavedCase({ notes: 'Rouleaux', counts: { band: 1, monocyte: 1, basophil: 2 } });
+    const first = buildSavedCase({
+      notes: 'Rouleaux',
+      counts: { band: 1, monocyte: 1, basophil: 2 },
+    });
     const second = buildSavedCase({ counts: { band: 2, basophil: 2 } });
     expect(listComparisonRows([first, second])).toEqual([
       { label: 'Morphology notes', values: ['Rouleaux', null] },
