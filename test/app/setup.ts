@@ -1,8 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
 
-jest.mock('react-native-worklets', () =>
-  jest.requireActual('react-native-worklets/lib/module/mock'),
-);
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
@@ -14,8 +11,7 @@ jest.mock('expo-key-event/build/ExpoKeyEventModule', () => ({
   default: jest.requireActual('../fakes/fake-keyboard').fakeKeyboardModule,
 }));
 
-// expo-router's test setup replaces Reanimated with a mock that lacks this hook.
-jest.mock('react-native-reanimated/mock', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => false,
-}));
+// The app uses one hook of Reanimated, whose own mock loads its several hundred modules in every
+// test file. expo-router's test setup requires both paths, and assigns to `default`.
+jest.mock('react-native-reanimated/mock', () => ({ default: {}, useReducedMotion: () => false }));
+jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
