@@ -2,7 +2,26 @@ import { defineConfig } from '@playwright/test';
 import { findChromium } from '../dev/scripts/prerequisites';
 import { PREVIEW_URL } from '../dev/scripts/preview-address';
 
+// This list replaces Playwright's own.
+const DISABLED_FEATURES = [
+  // The address bar's hidden popups cost over a second of CPU time in every browser context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // Background requests.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // These interfere with automation.
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'PaintHolding',
+];
+
 const CHROMIUM_ARGUMENTS = [
+  `--disable-features=${DISABLED_FEATURES.join()}`,
   '--disable-gpu',
   '--disable-quic',
   '--disable-background-networking',
