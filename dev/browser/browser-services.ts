@@ -1,10 +1,14 @@
 import type { DeviceServices } from '@/services/services';
+import { BackHandler } from 'react-native';
 import { createBrowserFiles } from './browser-files';
 import { browserNetwork } from './browser-network';
 import { createBrowserSound } from './browser-sound';
 import { browserSpeech } from './browser-speech';
 import { browserStorage } from './browser-storage';
 import { BrowserDatePicker } from './BrowserDatePicker';
+
+// A browser has no back button of Android's kind, and react-native-web logs an error for each listener.
+BackHandler.addEventListener = () => ({ remove() {} });
 
 export function createBrowserServices(): DeviceServices {
   return {
