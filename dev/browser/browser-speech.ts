@@ -4,16 +4,28 @@ import type {
   SpeechService,
   SpeechSupport,
 } from '@/services/speech-service';
+import { END_OF_UTTERANCE, EXTENDED_TIMEOUT_MS } from '@cytally/domain';
 
 /** In localStorage, this key makes the preview imitate a device on which voice cannot just start. */
 export const SPEECH_STATE_KEY = 'cytally-dev-speech';
 export type DevSpeechState = SpeechPermission | SpeechSupport['type'];
 
-const INTERRUPTION_COMMAND = '!call';
 const FIELD_HEIGHT = 14;
 
 function readState(): string | null {
   return localStorage.getItem(SPEECH_STATE_KEY);
+}
+
+/** "!call" is an interruption, and "mono>myelo" is a word that is revised after it has counted. */
+function emitTypedText(text: string, listener: SpeechListener) {
+  if (text === '!call') return listener.onFailure('interrupted');
+  const [transcript = '', revisedTranscript] = text.split('>');
+  listener.onResult({ transcript, isFinal: false });
+  if (revisedTranscript === undefined) return listener.onResult(END_OF_UTTERANCE);
+  setTimeout(() => {
+    listener.onResult({ transcript: revisedTranscript, isFinal: false });
+    listener.onResult(END_OF_UTTERANCE);
+  }, EXTENDED_TIMEOUT_MS + 100);
 }
 
 /** Adds a text field to the dead space beside the voice toggle, where it covers nothing. */
@@ -31,12 +43,8 @@ function showSpeechField(listener: SpeechListener): HTMLElement {
     // On a phone, keys typed in a field never reach the Counter.
     event.stopPropagation();
     if (event.key !== 'Enter') return;
-    const transcript = field.value;
+    emitTypedText(field.value, listener);
     field.value = '';
-    if (transcript === INTERRUPTION_COMMAND) return listener.onFailure('interrupted');
-    listener.onResult({ transcript, isFinal: false });
-    // The transcript may have been "stop", which removes the field.
-    if (field.isConnected) listener.onResult({ transcript: '', isFinal: true });
   });
   toggle?.parentElement?.append(field);
   return field;

@@ -1,4 +1,4 @@
-import { splitWords } from '@cytally/domain';
+import { END_OF_UTTERANCE, splitWords } from '@cytally/domain';
 import {
   ExpoSpeechRecognitionModule as speechModule,
   type ExpoSpeechRecognitionErrorCode,
@@ -18,8 +18,6 @@ const ABORT_TIMEOUT_MS = 1000;
 /** A run that ends sooner without any result did not end because of silence. */
 const MIN_SILENT_RUN_MS = 500;
 const SILENCE_ERROR_CODES: ErrorCode[] = ['no-speech', 'speech-timeout'];
-
-const END_OF_UTTERANCE = { transcript: '', isFinal: true };
 
 /** Returns null for an error that a restart can fix. */
 function getImmediateFailure(errorCode: ErrorCode, isOnDevice: boolean): SpeechFailure | null {

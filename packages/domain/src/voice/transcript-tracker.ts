@@ -15,6 +15,8 @@ export interface RecognitionResult {
   isFinal: boolean;
 }
 
+export const END_OF_UTTERANCE: RecognitionResult = { transcript: '', isFinal: true };
+
 /** Follows one recognizer's results, so that each spoken word is committed exactly once. */
 export interface TranscriptTracker {
   committedPhrases: VoicePhrase[];

@@ -57,7 +57,7 @@ export const ENGLISH_VOCABULARY: Vocabulary = {
       ],
     },
     proerythroblast: {
-      names: ['pronormo', 'proery', 'proerythroblast'],
+      names: ['proery', 'pronormo', 'proerythroblast'],
       variants: combinePhrases(['pro'], NORMOBLAST),
     },
     basophilic_normoblast: {

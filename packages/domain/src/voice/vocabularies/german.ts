@@ -51,7 +51,7 @@ export const GERMAN_VOCABULARY: Vocabulary = {
     nrbc: { names: ['Erythroblast', 'Normoblast', 'Normo'] },
     proerythroblast: { names: ['Proerythroblast', 'Proery'], variants: ['Pronormoblast'] },
     basophilic_normoblast: {
-      names: ['Baso Normo', 'basophiler Erythroblast'],
+      names: ['basophiler Erythroblast', 'Baso Normo'],
       variants: combinePhrases(['basophile', 'Baso'], ERYTHROBLAST),
     },
     polychromatic_normoblast: {

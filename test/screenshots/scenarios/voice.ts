@@ -1,0 +1,72 @@
+import type { Panel } from '@cytally/domain';
+import type { Page } from '@playwright/test';
+import { SPEECH_STATE_KEY, type DevSpeechState } from '../../../dev/browser/browser-speech';
+import { sayWords, toggleVoice } from '../../browser/voice';
+import { buildDraft, MARROW_COUNTS } from '../../fixtures/cases';
+import type { Scenario } from '../scenario';
+
+const BLOOD_COUNTS = { segmented_neutrophil: 48, band: 3, lymphocyte: 25, monocyte: 6, nrbc: 2 };
+const SHEET_ANIMATION_MS = 300;
+
+function getCounterOptions(panel: Panel) {
+  const draft =
+    panel === 'marrow'
+      ? buildDraft({ panel, target: null, counts: MARROW_COUNTS })
+      : buildDraft({ panel, counts: BLOOD_COUNTS });
+  return { device: { drafts: [draft] }, url: `/count/${draft.id}` };
+}
+
+function createHeardScenario(
+  name: string,
+  panel: Panel,
+  transcript: string,
+  expectedText: string,
+): Scenario {
+  return {
+    name,
+    ...getCounterOptions(panel),
+    userTexts: [`“${transcript}`],
+    async prepare(page) {
+      await toggleVoice(page);
+      await sayWords(page, transcript);
+      await page.getByText(expectedText).waitFor();
+      // The dev field is not part of the product.
+      await page.getByLabel('Heard speech').evaluateAll((fields) => fields[0]?.remove());
+    },
+  };
+}
+
+function createDeviceScenario(name: string, state: DevSpeechState, expectedText: string): Scenario {
+  return {
+    name,
+    ...getCounterOptions('std6'),
+    async prepare(page: Page) {
+      await page.evaluate(
+        ([key, value]) => localStorage.setItem(key, value),
+        [SPEECH_STATE_KEY, state],
+      );
+      await toggleVoice(page);
+      await page.getByText(expectedText).waitFor();
+      await page.waitForTimeout(SHEET_ANIMATION_MS);
+    },
+  };
+}
+
+export const scenarios: Scenario[] = [
+  createHeardScenario('counted', 'std6', 'lymph', '“lymph”'),
+  createHeardScenario(
+    'not-recognized',
+    'std6',
+    'could you pass me the next slide',
+    'not recognized',
+  ),
+  createHeardScenario('not-on-panel', 'std6', 'blast', 'not on this panel'),
+  createHeardScenario('ambiguous', 'marrow', 'poly', 'Say “seg”'),
+  createHeardScenario('revised', 'ext12', 'mono>myelo', 'Check “mono”'),
+  createHeardScenario('interrupted', 'std6', '!call', 'Tap to resume'),
+  createDeviceScenario('permission', 'undetermined', 'Count by voice'),
+  createDeviceScenario('denied', 'denied', 'Voice needs the microphone'),
+  createDeviceScenario('network-consent', 'network_only', 'Use online recognition?'),
+  createDeviceScenario('language-missing', 'language_missing', 'English isn’t installed'),
+  createDeviceScenario('unavailable', 'unavailable', 'Voice isn’t available'),
+];
