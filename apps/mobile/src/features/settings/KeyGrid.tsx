@@ -1,7 +1,7 @@
 import { CELL_TYPES, getCellForKey, type CellCode, type KeyMap } from '@cytally/domain';
 import { View } from 'react-native';
 import { CellImage, Text, Touchable } from '@/components';
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createThemedStyles, radii, spacing, useWideLayout } from '@/theme';
 
 /** Letters, digits and the keypad's symbols. Any other character key can be pressed instead. */
 const PICKABLE_KEY_NAMES = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ1234567890+-*/.,'];
@@ -15,6 +15,7 @@ interface KeyGridProps {
 /** A key that is in use shows the cell that it counts. */
 export function KeyGrid({ keyMap, cellCode, onChoose }: KeyGridProps) {
   const styles = useThemedStyles();
+  const isWide = useWideLayout();
   return (
     <View role="radiogroup" aria-label="Keys" style={styles.grid}>
       {PICKABLE_KEY_NAMES.map((keyName) => {
@@ -28,7 +29,7 @@ export function KeyGrid({ keyMap, cellCode, onChoose }: KeyGridProps) {
             aria-label={
               mappedCellCode ? `${keyName}, ${CELL_TYPES[mappedCellCode].label}` : keyName
             }
-            style={styles.target}
+            style={[styles.target, isWide && styles.wideTarget]}
             onPress={() => onChoose(keyName)}
           >
             <View
@@ -50,7 +51,9 @@ const KEY_MARGIN = spacing.xs / 2;
 
 const useThemedStyles = createThemedStyles(({ colors, tints }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -KEY_MARGIN },
+  // Seven columns, and eleven in a wide window.
   target: { width: '14.28%', height: 50, padding: KEY_MARGIN },
+  wideTarget: { width: '9.09%' },
   key: {
     flex: 1,
     alignItems: 'center',

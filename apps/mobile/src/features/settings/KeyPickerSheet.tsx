@@ -7,9 +7,10 @@ import {
   type KeyAssignmentCheck,
 } from '@cytally/domain';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { KeyGrid } from './KeyGrid';
 import { RESERVED_KEY_ACTIONS } from './reserved-key-actions';
-import { Button, Notice, Sheet, Text, useAnnouncement, useToast } from '@/components';
+import { Button, Notice, Row, Sheet, Text, useAnnouncement, useToast } from '@/components';
 import { useHardwareKeys } from '@/features/keyboard/use-hardware-keys';
 import { useSetting, useStores } from '@/stores/store-hooks';
 
@@ -48,7 +49,7 @@ export function KeyPickerSheet({ isVisible, cellCode, onClose }: KeyPickerSheetP
   const conflict = check?.type === 'conflict' ? check : null;
   const conflictMessage =
     conflict &&
-    `${conflict.keyName} counts ${CELL_TYPES[conflict.otherCellCode].label}. Swap to give that cell ${getKeyLabel(keyMap, cellCode) ?? 'no key'}.`;
+    `${conflict.keyName} already counts ${CELL_TYPES[conflict.otherCellCode].label}. After a swap, that cell has ${getKeyLabel(keyMap, cellCode) ?? 'no key'}.`;
   useAnnouncement(conflictMessage);
 
   return (
@@ -65,21 +66,11 @@ export function KeyPickerSheet({ isVisible, cellCode, onClose }: KeyPickerSheetP
               message={`${check.keyName} is kept for “${RESERVED_KEY_ACTIONS[check.keyName]}”. Choose another key.`}
             />
           )}
-          {conflictMessage && (
-            <Notice
-              tone="warning"
-              message={conflictMessage}
-              actions={
-                <Button
-                  label="Swap keys"
-                  variant="outline"
-                  isCompact
-                  onPress={() => saveKey(conflict.keyName)}
-                />
-              }
-            />
-          )}
-          <Button label="Cancel" variant="outline" onPress={closeSheet} />
+          {conflictMessage && <Notice tone="warning" message={conflictMessage} />}
+          <Row>
+            <Button label="Cancel" variant="outline" style={styles.action} onPress={closeSheet} />
+            {conflict && <Button label="Swap keys" style={styles.action} onPress={() => saveKey(conflict.keyName)} />}
+          </Row>
         </>
       }
     >
@@ -90,3 +81,7 @@ export function KeyPickerSheet({ isVisible, cellCode, onClose }: KeyPickerSheetP
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+});

@@ -21,14 +21,17 @@ interface VoiceControlProps {
 const DENIED_MESSAGE =
   'Voice needs the microphone. Allow it in Settings. Tiles and keys still count.';
 
-/** The text has a fixed size, so that no banner moves a tile. */
+const MAX_LARGE_TITLE_LENGTH = 13;
+
+/** At most two lines without text scaling, so that no banner moves a tile. */
 function BannerText({ title, detail, tone }: VoiceBanner) {
   const styles = useThemedStyles();
-  const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: 1 };
+  const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: 1, adjustsFontSizeToFit: true, minimumFontScale: 0.8 };
+  const isLarge = detail === undefined && title.length <= MAX_LARGE_TITLE_LENGTH;
   return (
     <View style={styles.texts}>
       <Text
-        variant={detail ? 'caption' : 'body'}
+        variant={isLarge ? 'body' : 'caption'}
         isStrong
         color={tone === 'neutral' ? 'primary' : tone}
         {...lineProps}

@@ -25,11 +25,11 @@ function getPromptTexts(prompt: VoicePrompt, locale: VoiceLocale) {
   return {
     permission: {
       title: 'Count by voice',
-      message: `Say each cell as you see it, and a sound confirms it. “${undo.names[0]}” takes one back and “${stop.names[0]}” turns voice off. Cytally needs the microphone, and keeps no recording.`,
+      message: `Say each cell as you see it, and a sound confirms it. Say “${undo.names[0]}” to take one back, or “${stop.names[0]}” to turn voice off. Cytally needs the microphone, and keeps no recording.`,
     },
     network_consent: {
       title: 'Use online recognition?',
-      message: `This device can’t promise to recognize ${label} by itself. While voice is on, what the microphone hears would go to the system’s speech service, so don’t say patient details. You can change this in Settings.`,
+      message: `This device may not be able to recognize ${label} by itself. While voice is on, what the microphone hears would go to the system’s speech service, so don’t say patient details. You can change this in Settings.`,
     },
     language_missing: {
       title: `${label} isn’t installed`,

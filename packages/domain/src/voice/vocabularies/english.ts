@@ -46,7 +46,7 @@ export const ENGLISH_VOCABULARY: Vocabulary = {
       names: ['monocyte', 'mono'],
       variants: ['mano', ...combinePhrases(['mono', 'mano'], ['site', 'sight'])],
     },
-    eosinophil: { names: ['eo', 'eos', 'eosinophil'], variants: ['eosino'] },
+    eosinophil: { names: ['eosinophil', 'eos', 'eo'], variants: ['eosino'] },
     basophil: { names: ['basophil'], variants: ['baso fill', 'basso fill'] },
     nrbc: {
       names: ['NRBC', 'nucleated red', 'normoblast'],
