@@ -18,7 +18,7 @@ interface ToggleRowProps {
 /** A list row that is one switch or checkbox: the whole row is the touch target. */
 export function ToggleRow({ control, isOn, onToggle, ...rowProps }: ToggleRowProps) {
   const styles = useThemedStyles();
-  const { colors } = useTheme();
+  const { name, colors, contentColors } = useTheme();
   const checkbox = (
     <View style={[styles.checkbox, isOn && styles.checked]}>
       {isOn && <Icon glyph={Check} size={16} color="onAccent" />}
@@ -29,7 +29,7 @@ export function ToggleRow({ control, isOn, onToggle, ...rowProps }: ToggleRowPro
       <Switch
         value={isOn}
         trackColor={{ false: colors.fieldOutline, true: colors.accent }}
-        thumbColor={colors.surface}
+        thumbColor={name === 'dark' ? contentColors.primary : colors.surface}
       />
     </View>
   );

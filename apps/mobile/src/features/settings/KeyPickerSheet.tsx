@@ -69,7 +69,13 @@ export function KeyPickerSheet({ isVisible, cellCode, onClose }: KeyPickerSheetP
           {conflictMessage && <Notice tone="warning" message={conflictMessage} />}
           <Row>
             <Button label="Cancel" variant="outline" style={styles.action} onPress={closeSheet} />
-            {conflict && <Button label="Swap keys" style={styles.action} onPress={() => saveKey(conflict.keyName)} />}
+            {conflict && (
+              <Button
+                label="Swap keys"
+                style={styles.action}
+                onPress={() => saveKey(conflict.keyName)}
+              />
+            )}
           </Row>
         </>
       }

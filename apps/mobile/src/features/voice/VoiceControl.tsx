@@ -26,7 +26,12 @@ const MAX_LARGE_TITLE_LENGTH = 13;
 /** At most two lines without text scaling, so that no banner moves a tile. */
 function BannerText({ title, detail, tone }: VoiceBanner) {
   const styles = useThemedStyles();
-  const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: 1, adjustsFontSizeToFit: true, minimumFontScale: 0.8 };
+  const lineProps = {
+    numberOfLines: 1,
+    maxFontSizeMultiplier: 1,
+    adjustsFontSizeToFit: true,
+    minimumFontScale: 0.8,
+  };
   const isLarge = detail === undefined && title.length <= MAX_LARGE_TITLE_LENGTH;
   return (
     <View style={styles.texts}>

@@ -17,7 +17,9 @@ export function CounterControls({ style }: CounterControlsProps) {
   const isCovered = useCountState(selectIsTargetSheetOpen);
   return (
     <View style={[styles.controls, style]}>
-      <UndoButton testID={isCovered ? undefined : 'undo-event'} style={styles.control} />
+      <View style={styles.control}>
+        <UndoButton testID={isCovered ? undefined : 'undo-event'} style={styles.control} />
+      </View>
       <VoiceControl target={session} style={styles.control} />
     </View>
   );
