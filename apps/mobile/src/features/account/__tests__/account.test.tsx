@@ -1,5 +1,6 @@
 import { advanceTime, renderApp, restartApp } from '@test/app/render-app';
 import { FAKE_SIGN_IN_CODE } from '@test/fakes/fake-auth';
+import { createFakeBackend } from '@test/fakes/fake-backend';
 import { buildCaseRecord, buildDraft } from '@test/fixtures/cases';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
@@ -181,8 +182,9 @@ describe('Settings', () => {
 
   test('sign-out warns about pending cases', async () => {
     const cases = [buildCaseRecord({}, { ownerId: USER.id, syncState: 'pending' })];
-    const { backend } = await renderApp({ url: '/settings', user: USER, cases });
+    const backend = createFakeBackend();
     backend.cases.controls.failure = 'unreachable';
+    await renderApp({ url: '/settings', user: USER, cases, services: { backend } });
 
     await pressButton('Sign out');
 
