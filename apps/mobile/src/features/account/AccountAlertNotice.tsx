@@ -10,6 +10,7 @@ export function AccountAlertNotice() {
   if (alert === 'accountDeleted') {
     return (
       <Notice
+        tone="accent"
         title="Your account has been deleted"
         message="You’re signed out. Your cases are still on this device, where anyone who uses it can see them."
         actions={<Button label="OK" variant="outline" isCompact onPress={session?.dismissAlert} />}

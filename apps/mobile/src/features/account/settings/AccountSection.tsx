@@ -9,6 +9,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 import { useAccountSession } from '../account-context';
 import { AccountAlertNotice } from '../AccountAlertNotice';
+import { formatEmail } from '../format-email';
 import { useUnownedEntries } from '../unowned-cases';
 import { AddCasesSheet } from './AddCasesSheet';
 import { ClearLocalDataSheet } from './ClearLocalDataSheet';
@@ -35,7 +36,7 @@ export function AccountSection() {
       <AccountAlertNotice />
       <ListGroup>
         {user ? (
-          <ListRow icon={CircleUser} title={user.email} subtitle="Your account" />
+          <ListRow icon={CircleUser} title={formatEmail(user.email)} subtitle="Your account" />
         ) : (
           <ListRow
             icon={LogIn}

@@ -3,6 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { AccountSheetProps } from './account-sheet-props';
 import { ConfirmationSheet, Notice, useToast } from '@/components';
+import { CasesCsvExport } from '@/features/export/CasesCsvExport';
 import { useClearInsights } from '@/features/insights/insight-hooks';
 import { useSyncEngine } from '@/features/sync/sync-context';
 import { useServices } from '@/services/services';
@@ -58,6 +59,7 @@ export function ClearLocalDataSheet({ isVisible, onClose }: AccountSheetProps) {
           message="What isn’t synced is lost for good. Export it first to keep a copy."
         />
       )}
+      <CasesCsvExport />
     </ConfirmationSheet>
   );
 }

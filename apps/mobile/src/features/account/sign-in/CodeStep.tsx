@@ -2,12 +2,14 @@ import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '@cytally/dom
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { formatEmail } from '../format-email';
 import { formatDelay, useRemainingSeconds } from './countdown';
 import type { SignInFlow, SignInProblem } from './sign-in-flow';
 import { SignInHeading } from './SignInHeading';
+import { SignInLayout } from './SignInLayout';
 import { SignInNotice } from './SignInNotice';
 import { UploadSummary } from './UploadSummary';
-import { Button, Row, Screen, Text, TextField, useToast } from '@/components';
+import { Button, Row, Text, TextField, useToast } from '@/components';
 import { useIsOnline } from '@/stores/use-is-online';
 import { spacing, textRoles } from '@/theme';
 
@@ -20,7 +22,7 @@ function getCodeError(problem: SignInProblem | null): string | undefined {
     case 'wrong_code': {
       const { attemptsLeft } = problem;
       const attempts = attemptsLeft === 1 ? '1 attempt' : `${attemptsLeft} attempts`;
-      return `That isn’t the code in the latest e-mail. ${attempts} left.`;
+      return `That code isn’t right. ${attempts} left.`;
     }
     case 'code_expired':
       return 'This code has expired or was already used. Send a new one.';
@@ -41,8 +43,7 @@ export function CodeStep({ flow }: CodeStepProps) {
     problem?.reason === 'code_expired' || problem?.reason === 'too_many_attempts';
 
   const resendProps = {
-    label:
-      remainingSeconds > 0 ? `New code in ${formatDelay(remainingSeconds)}` : 'Send a new code',
+    label: 'Send a new code',
     isBusy: activity === 'sending',
     disabled: isBusy || !isOnline || remainingSeconds > 0,
     async onPress() {
@@ -51,8 +52,13 @@ export function CodeStep({ flow }: CodeStepProps) {
   };
 
   return (
-    <Screen
-      header={{ title: 'Sign in' }}
+    <SignInLayout
+ introduction={<>
+      <SignInHeading icon={MailOpen} title="Check your e-mail">
+        Enter the code sent to <Text isStrong>{formatEmail(email)}</Text>, or open the link in that e-mail.
+      </SignInHeading>
+      <UploadSummary selectedIds={caseIds} onChange={flow.selectCases} disabled={isBusy} />
+</>}
       footer={
         needsNewCode ? (
           <Button {...resendProps} />
@@ -66,16 +72,13 @@ export function CodeStep({ flow }: CodeStepProps) {
         )
       }
     >
-      <SignInNotice problem={problem} />
-      <SignInHeading icon={MailOpen} title="Check your e-mail">
-        Enter the code sent to <Text isStrong>{email}</Text>, or open the link in that e-mail.
-      </SignInHeading>
+      <SignInNotice problem={problem} remainingSeconds={remainingSeconds} />
       {/* No maxLength: it would cut a pasted "123 456" before the space is removed. */}
       <TextField
         testID="code-input"
         label={`${SIGN_IN_CODE_LENGTH}-digit code`}
         value={code}
-        hint={`It expires after ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes. No e-mail? Look in your spam folder.`}
+        hint={`Valid for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes. Not there? Check your spam.`}
         error={getCodeError(problem)}
         autoFocus={code === ''}
         inputMode="numeric"
@@ -92,10 +95,12 @@ export function CodeStep({ flow }: CodeStepProps) {
           disabled={isBusy}
           onPress={flow.returnToEmail}
         />
-        {!needsNewCode && <Button variant="plain" isCompact {...resendProps} />}
+        {remainingSeconds > 0 && (
+<Text variant="detail" color="neutral" isNumeric style={styles.countdown}>New code in {formatDelay(remainingSeconds)}</Text>
+)}
+{remainingSeconds === 0 && !needsNewCode && <Button variant="plain" isCompact {...resendProps} />}
       </Row>
-      <UploadSummary selectedIds={caseIds} onChange={flow.selectCases} disabled={isBusy} />
-    </Screen>
+    </SignInLayout>
   );
 }
 
@@ -110,4 +115,5 @@ const styles = StyleSheet.create({
   },
   // The labels of the plain buttons line up with the edges of the field.
   actions: { justifyContent: 'space-between', marginHorizontal: -spacing.sm },
+  countdown: { paddingHorizontal: spacing.sm },
 });

@@ -2,12 +2,13 @@ import { SIGN_IN_CODE_LENGTH } from '@cytally/domain';
 import Link from 'lucide-react-native/icons/link';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import { useStore } from 'zustand';
-import { formatDelay, useRemainingSeconds } from './countdown';
+import { useRemainingSeconds } from './countdown';
 import type { SignInFlow } from './sign-in-flow';
 import { SignInHeading } from './SignInHeading';
+import { SignInLayout } from './SignInLayout';
 import { SignInNotice } from './SignInNotice';
 import { UploadSummary } from './UploadSummary';
-import { Button, Screen, TextField } from '@/components';
+import { Button, TextField } from '@/components';
 import { useIsOnline } from '@/stores/use-is-online';
 
 interface EmailStepProps {
@@ -24,7 +25,7 @@ const LINK_COPY = {
 const EMAIL_COPY = {
   icon: MonitorSmartphone,
   title: 'Your cases, on every device',
-  message: 'Sign in to sync cases and use AI insights. New here? This creates your free account.',
+  message: 'Sync cases and use AI insights. Your first sign-in creates a free account.',
   hint: `We’ll send a ${SIGN_IN_CODE_LENGTH}-digit code. There is no password.`,
 };
 
@@ -37,20 +38,20 @@ export function EmailStep({ flow }: EmailStepProps) {
   const isSending = activity === 'sending';
   const copy = step === 'link' ? LINK_COPY : EMAIL_COPY;
   const submitEmail = step === 'link' ? flow.continueWithoutSending : flow.sendCode;
-
-  function getButtonLabel(): string {
-    if (step === 'link') return 'Sign in';
-    if (isSending) return 'Sending…';
-    return remainingSeconds > 0 ? `Send code in ${formatDelay(remainingSeconds)}` : 'Send code';
-  }
+  const sendLabel = isSending ? 'Sending…' : 'Send code';
 
   return (
-    <Screen
-      header={{ title: 'Sign in' }}
+    <SignInLayout
+ introduction={<>
+      <SignInHeading icon={copy.icon} title={copy.title}>
+        {copy.message}
+      </SignInHeading>
+      <UploadSummary selectedIds={caseIds} onChange={flow.selectCases} disabled={isSending} />
+</>}
       footer={
         <Button
           testID="send-code"
-          label={getButtonLabel()}
+          label={step === 'link' ? 'Sign in' : sendLabel}
           isBusy={isSending}
           disabled={!isOnline || remainingSeconds > 0}
           onPress={submitEmail}
@@ -58,7 +59,7 @@ export function EmailStep({ flow }: EmailStepProps) {
       }
     >
       <SignInNotice
-        problem={problem}
+        problem={problem} remainingSeconds={remainingSeconds}
         rateLimitAction={
           <Button
             label="I have a code"
@@ -68,9 +69,6 @@ export function EmailStep({ flow }: EmailStepProps) {
           />
         }
       />
-      <SignInHeading icon={copy.icon} title={copy.title}>
-        {copy.message}
-      </SignInHeading>
       <TextField
         testID="email-input"
         label="E-mail address"
@@ -86,7 +84,6 @@ export function EmailStep({ flow }: EmailStepProps) {
         onChangeText={flow.enterEmail}
         onSubmitEditing={submitEmail}
       />
-      <UploadSummary selectedIds={caseIds} onChange={flow.selectCases} disabled={isSending} />
-    </Screen>
+    </SignInLayout>
   );
 }

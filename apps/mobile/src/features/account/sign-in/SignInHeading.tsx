@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon, Text, type IconGlyph } from '@/components';
 import { createThemedStyles, radii, spacing } from '@/theme';
 
@@ -9,13 +9,17 @@ interface SignInHeadingProps {
   children: ReactNode;
 }
 
+/** In a lower window, the icon would push the field out of view. */
+const MIN_HEIGHT_FOR_ICON = 700;
+
 export function SignInHeading({ icon, title, children }: SignInHeadingProps) {
   const styles = useThemedStyles();
+  const hasIcon = useWindowDimensions().height >= MIN_HEIGHT_FOR_ICON;
   return (
     <View style={styles.heading}>
-      <View style={styles.iconFrame}>
+{hasIcon && <View style={styles.iconFrame}>
         <Icon glyph={icon} size={24} color="accent" />
-      </View>
+      </View>}
       <Text role="heading" variant="title" maxFontSizeMultiplier={1.3}>
         {title}
       </Text>
@@ -25,10 +29,10 @@ export function SignInHeading({ icon, title, children }: SignInHeadingProps) {
 }
 
 const useThemedStyles = createThemedStyles(({ colors }) => ({
-  heading: { gap: spacing.xs, marginVertical: spacing.sm },
+  heading: { gap: spacing.xs, marginBottom: spacing.xs },
   iconFrame: {
     alignSelf: 'flex-start',
-    marginBottom: spacing.sm,
+    marginVertical: spacing.sm,
     padding: spacing.md,
     borderRadius: radii.card,
     borderWidth: 1,

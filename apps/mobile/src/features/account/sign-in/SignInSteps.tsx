@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useAccountAlert } from '../account-context';
 import type { AccountSession } from '../account-session';
+import { formatEmail } from '../format-email';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 import { createSignInFlow } from './sign-in-flow';
@@ -41,11 +42,12 @@ export function SignInSteps({ auth, session, linkCode }: SignInStepsProps) {
 
   if (isSignedIn) {
     return (
-      <Screen header={{ title: 'Sign in' }} footer={<Button label="Done" onPress={navigateBack} />}>
+      <Screen header={{ title: 'Sign in' }} >
         <EmptyState
           icon={UserCheck}
           title="You’re signed in"
-          message={`This device uses ${user.email}. To use another account, sign out in Settings.`}
+          message={`This device uses ${formatEmail(user.email)}. To use another account, sign out in Settings.`}
+ action={<Button label="Done" variant="tonal" onPress={navigateBack} />}
         />
       </Screen>
     );

@@ -35,7 +35,7 @@ export function UploadSummary({ selectedIds, onChange, disabled }: UploadSummary
         <ListRow
           icon={CloudUpload}
           title={`${formatUploadCount(selectedIds.length, caseCount)} will upload`}
-          subtitle="From this device to your account. Choose which."
+          subtitle="Choose which go to your account"
           disabled={disabled}
           onPress={openSheet}
         />
