@@ -99,7 +99,12 @@ export const scenarios: Scenario[] = [
   }),
   createCodeScenario('expired-code', { details: { reason: 'code_expired' }, text: 'has expired' }),
   { name: 'already-signed-in', url: '/sign-in', device: { user } },
-  { name: 'settings', url: '/settings', device: signedInDevice, prepare: (page) => page.getByText('Request account deletion').scrollIntoViewIfNeeded() },
+  {
+    name: 'settings',
+    url: '/settings',
+    device: signedInDevice,
+    prepare: (page) => page.getByText('Request account deletion').scrollIntoViewIfNeeded(),
+  },
   createSheetScenario('sign-out', 'Sign out', 'Sign out?'),
   createSheetScenario('clear-local-data', 'Clear local data', 'Clear local data?'),
   createSheetScenario('delete', 'Request account deletion', 'Delete your account?'),

@@ -5,11 +5,13 @@ import { spacing, useWideLayout } from '@/theme';
 interface ColumnsProps {
   first: ReactNode;
   second: ReactNode;
+  /** Keeps one column in a wide window too. */
+  isStacked?: boolean;
 }
 
 /** Two columns in a wide window, and one below the other in a narrow one. */
-export function Columns({ first, second }: ColumnsProps) {
-  const isWide = useWideLayout();
+export function Columns({ first, second, isStacked }: ColumnsProps) {
+  const isWide = useWideLayout() && !isStacked;
   const columnStyle = [styles.stack, isWide && styles.column];
   return (
     <View style={isWide ? styles.row : styles.stack}>

@@ -1,4 +1,10 @@
-import { EMPTY_CASE_FILTER, filterCases, formatInteger, type CaseFilter } from '@cytally/domain';
+import {
+  EMPTY_CASE_FILTER,
+  filterCases,
+  formatCaseCount,
+  formatInteger,
+  type CaseFilter,
+} from '@cytally/domain';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createCaseListFile, type ExportProgress } from './create-export-file';
@@ -21,7 +27,7 @@ interface CasesCsvExportProps {
 
 function formatButtonLabel(caseCount: number | null): string {
   if (caseCount === null) return 'Export cases as CSV';
-  return `Export ${formatInteger(caseCount)} ${caseCount === 1 ? 'case' : 'cases'} as CSV`;
+  return `Export ${formatCaseCount(caseCount)} as CSV`;
 }
 
 /** `progress` is null while the cases are still being read from storage. */

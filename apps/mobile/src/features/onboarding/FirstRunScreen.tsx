@@ -6,7 +6,7 @@ import { PROFESSIONAL_USE_DISCLAIMER } from './disclaimer';
 import { Button, CellImage, ListGroup, Row, Screen, Text, ToggleRow } from '@/components';
 import { useServices } from '@/services/services';
 import { useStores } from '@/stores/store-hooks';
-import { spacing, useWideLayout } from '@/theme';
+import { spacing, useLandscapePhoneLayout } from '@/theme';
 
 const HERO_CELLS: readonly { cellCode: CellCode; size: number }[] = [
   { cellCode: 'basophil', size: 44 },
@@ -19,11 +19,11 @@ const HERO_CELLS: readonly { cellCode: CellCode; size: number }[] = [
 export function FirstRunScreen() {
   const { settings, environment } = useStores();
   const hasServer = useServices().backend !== null;
-  const isWide = useWideLayout();
+  const isWide = useLandscapePhoneLayout();
   const [isAccepted, setIsAccepted] = useState(false);
   const acceptDisclaimer = () =>
     settings.updateSettings({ disclaimerAcceptedAt: environment.getNow() });
-  const buttonProps = { disabled: !isAccepted, style: isWide && styles.wideButton };
+  const buttonProps = { disabled: !isAccepted, style: isWide && styles.column };
 
   function openSignIn(): void {
     acceptDisclaimer();
@@ -33,6 +33,7 @@ export function FirstRunScreen() {
   return (
     <Screen
       header={null}
+      isWide={isWide}
       footer={
         <View style={[styles.actions, isWide && styles.wideActions]}>
           {hasServer && <Button label="Sign in" onPress={openSignIn} {...buttonProps} />}
@@ -46,42 +47,48 @@ export function FirstRunScreen() {
         </View>
       }
     >
-      <View style={styles.hero}>
-        <Row gap="xs">
-          {HERO_CELLS.map((cell) => (
-            <CellImage key={cell.cellCode} {...cell} />
-          ))}
-        </Row>
-        <Text role="heading" variant="display">
-          Cytally
-        </Text>
-        <Text color="neutral" isCentered>
-          Count blood and marrow differentials without leaving the eyepiece.
-        </Text>
-      </View>
-      <ListGroup>
-        <View style={styles.disclaimer}>
-          <Text isStrong>For professional use</Text>
-          <Text variant="caption" color="neutral">
-            {PROFESSIONAL_USE_DISCLAIMER}
+      <View style={[styles.body, isWide && styles.wideBody]}>
+        <View style={[styles.hero, isWide && styles.column]}>
+          <Row gap="xs">
+            {HERO_CELLS.map((cell) => (
+              <CellImage key={cell.cellCode} {...cell} />
+            ))}
+          </Row>
+          <Text role="heading" variant="display">
+            Cytally
+          </Text>
+          <Text color="neutral" isCentered>
+            Count blood and marrow differentials without leaving the eyepiece.
           </Text>
         </View>
-        <ToggleRow
-          testID="accept-disclaimer"
-          control="checkbox"
-          title="I understand and agree"
-          isOn={isAccepted}
-          onToggle={setIsAccepted}
-        />
-      </ListGroup>
+        <View style={isWide && styles.column}>
+          <ListGroup>
+            <View style={styles.disclaimer}>
+              <Text isStrong>For professional use</Text>
+              <Text variant="caption" color="neutral">
+                {PROFESSIONAL_USE_DISCLAIMER}
+              </Text>
+            </View>
+            <ToggleRow
+              testID="accept-disclaimer"
+              control="checkbox"
+              title="I understand and agree"
+              isOn={isAccepted}
+              onToggle={setIsAccepted}
+            />
+          </ListGroup>
+        </View>
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  body: { flexGrow: 1, gap: spacing.md },
+  wideBody: { flexDirection: 'row', alignItems: 'center' },
+  column: { flex: 1 },
   hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   actions: { gap: spacing.sm },
   wideActions: { flexDirection: 'row-reverse' },
-  wideButton: { flex: 1 },
   disclaimer: { gap: spacing.xs, padding: spacing.lg },
 });

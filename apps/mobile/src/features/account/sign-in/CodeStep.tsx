@@ -53,12 +53,15 @@ export function CodeStep({ flow }: CodeStepProps) {
 
   return (
     <SignInLayout
- introduction={<>
-      <SignInHeading icon={MailOpen} title="Check your e-mail">
-        Enter the code sent to <Text isStrong>{formatEmail(email)}</Text>, or open the link in that e-mail.
-      </SignInHeading>
-      <UploadSummary selectedIds={caseIds} onChange={flow.selectCases} disabled={isBusy} />
-</>}
+      introduction={
+        <>
+          <SignInHeading icon={MailOpen} title="Check your e-mail">
+            Enter the code sent to <Text isStrong>{formatEmail(email)}</Text>, or open the link in
+            that e-mail.
+          </SignInHeading>
+          <UploadSummary selectedIds={caseIds} onChange={flow.selectCases} disabled={isBusy} />
+        </>
+      }
       footer={
         needsNewCode ? (
           <Button {...resendProps} />
@@ -96,9 +99,13 @@ export function CodeStep({ flow }: CodeStepProps) {
           onPress={flow.returnToEmail}
         />
         {remainingSeconds > 0 && (
-<Text variant="detail" color="neutral" isNumeric style={styles.countdown}>New code in {formatDelay(remainingSeconds)}</Text>
-)}
-{remainingSeconds === 0 && !needsNewCode && <Button variant="plain" isCompact {...resendProps} />}
+          <Text variant="detail" color="neutral" isNumeric style={styles.countdown}>
+            New code in {formatDelay(remainingSeconds)}
+          </Text>
+        )}
+        {remainingSeconds === 0 && !needsNewCode && (
+          <Button variant="plain" isCompact {...resendProps} />
+        )}
       </Row>
     </SignInLayout>
   );

@@ -42,12 +42,14 @@ export function EmailStep({ flow }: EmailStepProps) {
 
   return (
     <SignInLayout
- introduction={<>
-      <SignInHeading icon={copy.icon} title={copy.title}>
-        {copy.message}
-      </SignInHeading>
-      <UploadSummary selectedIds={caseIds} onChange={flow.selectCases} disabled={isSending} />
-</>}
+      introduction={
+        <>
+          <SignInHeading icon={copy.icon} title={copy.title}>
+            {copy.message}
+          </SignInHeading>
+          <UploadSummary selectedIds={caseIds} onChange={flow.selectCases} disabled={isSending} />
+        </>
+      }
       footer={
         <Button
           testID="send-code"
@@ -59,7 +61,8 @@ export function EmailStep({ flow }: EmailStepProps) {
       }
     >
       <SignInNotice
-        problem={problem} remainingSeconds={remainingSeconds}
+        problem={problem}
+        remainingSeconds={remainingSeconds}
         rateLimitAction={
           <Button
             label="I have a code"

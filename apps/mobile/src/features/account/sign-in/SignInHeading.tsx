@@ -17,9 +17,11 @@ export function SignInHeading({ icon, title, children }: SignInHeadingProps) {
   const hasIcon = useWindowDimensions().height >= MIN_HEIGHT_FOR_ICON;
   return (
     <View style={styles.heading}>
-{hasIcon && <View style={styles.iconFrame}>
-        <Icon glyph={icon} size={24} color="accent" />
-      </View>}
+      {hasIcon && (
+        <View style={styles.iconFrame}>
+          <Icon glyph={icon} size={24} color="accent" />
+        </View>
+      )}
       <Text role="heading" variant="title" maxFontSizeMultiplier={1.3}>
         {title}
       </Text>

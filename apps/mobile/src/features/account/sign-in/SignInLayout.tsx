@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Columns, Screen } from '@/components';
-import { useWideLayout } from '@/theme';
+import { useLandscapePhoneLayout } from '@/theme';
 
 interface SignInLayoutProps {
   introduction: ReactNode;
@@ -9,12 +8,9 @@ interface SignInLayoutProps {
   children: ReactNode;
 }
 
-const MIN_HEIGHT_FOR_ONE_COLUMN = 500;
-
 /** On a phone in landscape the form stands beside the introduction, so that its field is in view. */
 export function SignInLayout({ introduction, footer, children }: SignInLayoutProps) {
-  const isLow = useWindowDimensions().height < MIN_HEIGHT_FOR_ONE_COLUMN;
-  const hasTwoColumns = useWideLayout() && isLow;
+  const hasTwoColumns = useLandscapePhoneLayout();
   return (
     <Screen header={{ title: 'Sign in' }} isWide={hasTwoColumns} footer={footer}>
       <Columns isStacked={!hasTwoColumns} first={introduction} second={children} />

@@ -20,7 +20,11 @@ const OFFLINE_NOTICE: NoticeProps = {
   message: 'Sign-in needs a connection. You can keep counting and saving on this device.',
 };
 
-function getProblemNotice({ problem, remainingSeconds, rateLimitAction }: SignInNoticeProps): NoticeProps | null {
+function getProblemNotice({
+  problem,
+  remainingSeconds,
+  rateLimitAction,
+}: SignInNoticeProps): NoticeProps | null {
   switch (problem?.reason) {
     case 'unreachable':
       return {

@@ -42,12 +42,12 @@ export function SignInSteps({ auth, session, linkCode }: SignInStepsProps) {
 
   if (isSignedIn) {
     return (
-      <Screen header={{ title: 'Sign in' }} >
+      <Screen header={{ title: 'Sign in' }}>
         <EmptyState
           icon={UserCheck}
           title="You’re signed in"
           message={`This device uses ${formatEmail(user.email)}. To use another account, sign out in Settings.`}
- action={<Button label="Done" variant="tonal" onPress={navigateBack} />}
+          action={<Button label="Done" variant="tonal" onPress={navigateBack} />}
         />
       </Screen>
     );
