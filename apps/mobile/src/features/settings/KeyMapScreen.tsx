@@ -79,6 +79,7 @@ export function KeyMapScreen() {
                     aria-label={`${label}, key ${keyLabel}`}
                     leading={<CellImage cellCode={cellCode} size={36} />}
                     trailing={<LargeKeyCap label={keyLabel} />}
+                    hasChevron={false}
                     onPress={() => editKey(cellCode)}
                   />
                 );
