@@ -3,7 +3,8 @@ import { PAGE_SIZE } from '@/features/sync/engine/pull-cases';
 import { getUploadFailure } from '@/features/sync/engine/sync-status';
 import { TEXT_LIMITS } from '@cytally/domain';
 import { FieldValue } from 'firebase-admin/firestore';
-import { buildCaseRecord, buildSavedCase } from '../fixtures/cases';
+import { buildSavedCase } from '../fixtures/cases';
+import { buildOwnedRecord } from '../fixtures/sync-cases';
 import { createSyncDevice } from '../fixtures/sync-device';
 import { createUniqueEmail, getBackendAdmin } from './support/admin';
 import { createSignedInClient } from './support/client';
@@ -120,10 +121,7 @@ test('a pull pages through cases with one timestamp, and the next pull lists non
 
 test('a case that the rules deny is rejected alone', async () => {
   const phone = await connectDevice(createUniqueEmail());
-  const invalidRecord = buildCaseRecord(
-    { mode: 'marrow' },
-    { ownerId: phone.user.id, syncState: 'pending' },
-  );
+  const invalidRecord = buildOwnedRecord(phone.user.id, 'pending', { mode: 'marrow' });
   await phone.stores.cases.putRecords([invalidRecord]);
   const validCaseId = await phone.createCase('Valid');
 
@@ -131,6 +129,16 @@ test('a case that the rules deny is rejected alone', async () => {
 
   expect(getUploadFailure(phone.engine.status.getState(), invalidRecord)?.reason).toBe('rejected');
   expect(phone.getEntry(validCaseId).record.syncState).toBe('synced');
+});
+
+test("a failed upload writes nothing to the device's log", async () => {
+  const phone = await connectDevice(createUniqueEmail());
+  const warn = jest.spyOn(console, 'warn');
+  const invalidRecord = buildOwnedRecord(phone.user.id, 'pending', { mode: 'marrow' });
+  await phone.stores.cases.putRecords([invalidRecord]);
+
+  expect(await phone.engine.uploadCase(invalidRecord.content.id)).toBe('refused');
+  expect(warn).not.toHaveBeenCalled();
 });
 
 test('notes that the length limit cut inside an emoji still sync', async () => {

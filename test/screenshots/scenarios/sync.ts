@@ -51,25 +51,14 @@ const entries = [
 
 const waitForText = (page: Page, text: string) => page.getByText(text).last().waitFor();
 
-function createOfflineScenario(name: string, url: string, expectedText: string): Scenario {
-  async function prepare(page: Page) {
-    await page.waitForLoadState('networkidle');
-    await page.context().setOffline(true);
-    await waitForText(page, expectedText);
-  }
-  return { name, url, device, entries, prepare };
+/** The app believes that it is offline, while the preview can still load its images. */
+function reportOffline(page: Page) {
+  return page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
 }
 
-function createCaseScenario(name: string, url: string, expectedText: string): Scenario {
-  const userTexts = ['H27-20033'];
-  return {
-    name,
-    url,
-    device,
-    entries,
-    userTexts,
-    prepare: (page) => waitForText(page, expectedText),
-  };
+function createOfflineScenario(name: string, url: string, expectedText: string): Scenario {
+  const prepare = (page: Page) => waitForText(page, expectedText);
+  return { name, url, device, entries, beforeOpen: reportOffline, prepare };
 }
 
 /** The rules deny this case, since its mode is not its panel's. */
@@ -89,12 +78,12 @@ async function openWithRefusedCase(page: Page, url: string) {
 export const scenarios: Scenario[] = [
   createOfflineScenario('home', '/', 'Offline · 1'),
   createOfflineScenario('offline', '/sync', 'You are offline'),
-  createCaseScenario('list', '/cases', 'Conflict copy'),
-  createCaseScenario('case-notices', `/cases/${overwritten.content.id}`, 'An edit was replaced'),
-  createCaseScenario('local-case', `/cases/${local.content.id}`, 'On this device only'),
-  createCaseScenario('conflict', `/cases/${copy.content.id}/conflict`, 'Keep both'),
-  createCaseScenario('version', `/sync/version-of-${overwritten.content.id}`, 'Replaced'),
-  createCaseScenario('deleted-version', `/sync/version-of-${deleted.content.id}`, 'been deleted'),
+  createOfflineScenario('list', '/cases', 'Conflict copy'),
+  createOfflineScenario('case-notices', `/cases/${overwritten.content.id}`, 'An edit was replaced'),
+  createOfflineScenario('local-case', `/cases/${local.content.id}`, 'On this device only'),
+  createOfflineScenario('conflict', `/cases/${copy.content.id}/conflict`, 'Keep both'),
+  createOfflineScenario('version', `/sync/version-of-${overwritten.content.id}`, 'Replaced'),
+  createOfflineScenario('deleted-version', `/sync/version-of-${deleted.content.id}`, 'been deleted'),
   { name: 'signed-out', url: '/sync' },
   {
     name: 'synced',

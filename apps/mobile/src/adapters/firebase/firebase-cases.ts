@@ -12,6 +12,7 @@ import {
   query,
   runTransaction,
   serverTimestamp,
+  setLogLevel,
   startAfter,
   sum,
   Timestamp,
@@ -64,6 +65,9 @@ function queryWrittenSince(cases: CollectionReference, sinceMicros: number) {
 }
 
 export function createFirebaseCases({ auth, firestore }: FirebaseClient): CaseRemote {
+  // The SDK's warning for a failed request includes its body, which holds patient identifiers.
+  setLogLevel('error');
+
   async function sendRequest<Result>(
     userId: string,
     request: (cases: CollectionReference) => Promise<Result>,

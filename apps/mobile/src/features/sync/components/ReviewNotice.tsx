@@ -14,7 +14,7 @@ export function ReviewNotice() {
       tone="warning"
       icon={GitCompareArrows}
       title={editCount === 1 ? 'An edit was replaced' : `${editCount} edits were replaced`}
-      message="When two devices change the same case, the later change wins. The other one was kept for you."
+      message="Two devices changed the same case. Nothing was lost."
       actions={
         <Button
           label="Review"

@@ -30,6 +30,7 @@ export function SyncStatusCard() {
   const { phase, title, message } = useSyncSummary();
   const pulledAt = useSyncStatus((status) => status.pulledAt);
   const isSessionExpired = useSyncStatus((status) => status.pullFailure === 'signedOut');
+  const needsSignIn = phase === 'local' || (phase === 'blocked' && isSessionExpired);
   const { icon, tone } = PHASE_APPEARANCES[phase];
   // The title of the pending phase changes with every upload.
   useAnnouncement(phase === 'pending' ? null : title);
@@ -54,7 +55,7 @@ export function SyncStatusCard() {
       <Text variant="detail" color="neutral">
         {message}
       </Text>
-      {phase === 'local' || isSessionExpired ? <SignInButton /> : <SyncNowButton />}
+      {needsSignIn ? <SignInButton /> : <SyncNowButton />}
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import { Notice, Screen } from '@/components';
 import { PendingSection } from '../components/PendingSection';
 import { ReviewSection } from '../components/ReviewSection';
+import { SyncGuideSection } from '../components/SyncGuideSection';
 import { SyncStatusCard } from '../components/SyncStatusCard';
 import { useSyncRefreshControl } from '../use-sync-now';
 import { useSyncStatus } from '../use-sync-status';
@@ -19,6 +20,7 @@ export function SyncScreen() {
       )}
       <ReviewSection />
       <PendingSection />
+      <SyncGuideSection />
     </Screen>
   );
 }
