@@ -83,7 +83,11 @@ export const scenarios: Scenario[] = [
   createOfflineScenario('local-case', `/cases/${local.content.id}`, 'On this device only'),
   createOfflineScenario('conflict', `/cases/${copy.content.id}/conflict`, 'Keep both'),
   createOfflineScenario('version', `/sync/version-of-${overwritten.content.id}`, 'Replaced'),
-  createOfflineScenario('deleted-version', `/sync/version-of-${deleted.content.id}`, 'been deleted'),
+  createOfflineScenario(
+    'deleted-version',
+    `/sync/version-of-${deleted.content.id}`,
+    'been deleted',
+  ),
   { name: 'signed-out', url: '/sync' },
   {
     name: 'synced',

@@ -8,13 +8,21 @@ export function SyncGuideSection() {
   return (
     <Section title="How sync works">
       <ListGroup>
-        <ListRow icon={Smartphone} title="Saved here first" subtitle="Counting and saving never wait for a connection." />
+        <ListRow
+          icon={Smartphone}
+          title="Saved here first"
+          subtitle="Counting and saving never wait for a connection."
+        />
         <ListRow
           icon={GitCompareArrows}
           title="The later edit wins"
           subtitle={`If two devices change one case, the other edit is kept as a copy, or can be restored for ${VERSION_RETENTION_DAYS} days.`}
         />
-        <ListRow icon={Lock} title="Hidden after sign-out" subtitle="On a shared device, only you see the cases in your account." />
+        <ListRow
+          icon={Lock}
+          title="Hidden after sign-out"
+          subtitle="On a shared device, only you see the cases in your account."
+        />
       </ListGroup>
     </Section>
   );
