@@ -10,6 +10,10 @@ interface ProgressBarProps {
 export function ProgressBar({ label, value, max }: ProgressBarProps) {
   const styles = useThemedStyles();
   const clampedValue = Math.min(value, max);
+  // A transform, unlike a width, needs no layout on each counted cell.
+  const transform = [
+    { translateX: `${(max === 0 ? 0 : clampedValue / max) * 100 - 100}%` as const },
+  ];
   return (
     <View
       accessible
@@ -20,12 +24,12 @@ export function ProgressBar({ label, value, max }: ProgressBarProps) {
       aria-valuenow={clampedValue}
       style={styles.track}
     >
-      <View style={[styles.fill, { width: `${max === 0 ? 0 : (clampedValue / max) * 100}%` }]} />
+      <View style={[styles.fill, { transform }]} />
     </View>
   );
 }
 
 const useThemedStyles = createThemedStyles(({ colors }) => ({
-  track: { height: 6, borderRadius: radii.pill, backgroundColor: colors.inset },
+  track: { height: 6, overflow: 'hidden', borderRadius: radii.pill, backgroundColor: colors.inset },
   fill: { height: 6, borderRadius: radii.pill, backgroundColor: colors.accent },
 }));

@@ -1,15 +1,17 @@
 import { CELL_TYPES, formatPercent, getPercent, type CellCode, type Panel } from '@cytally/domain';
-import { StyleSheet, View, type TextStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CellImage, Text } from '@/components';
+import { getTileLabel } from '../cell-labels';
 import type { Size } from '../layout/counter-layout';
 import {
   getFittedFontSize,
-  getTileLabel,
-  getTileMetrics,
-  type TileMetrics,
-} from '../layout/tile-metrics';
+  getTileLayout,
+  type TextFrame,
+  type TileLayout,
+} from '../layout/tile-layout';
 import { useCountState } from '../session/session-context';
 import { CellKeyCap } from './CellKeyCap';
+import { LiveText, type LiveTextProps } from './LiveText';
 import { TileSurface } from './TileSurface';
 import { TileTouchArea } from './TileTouchArea';
 
@@ -19,103 +21,64 @@ interface CellTileProps {
   size: Size;
 }
 
-interface TileFigureProps {
-  cellCode: CellCode;
-  metrics: TileMetrics;
-}
-
-function getFigureStyle(text: string, fontSize: number, metrics: TileMetrics): TextStyle {
-  return {
-    fontSize: getFittedFontSize(text, fontSize, metrics),
-    lineHeight: Math.round(fontSize * 1.15),
-  };
-}
-
-function TileCount({ cellCode, metrics }: TileFigureProps) {
-  const text = useCountState(({ tally }) => String(tally.counts[cellCode] ?? 0));
-  const style = getFigureStyle(text, metrics.countFontSize, metrics);
-  return (
-    <Text variant="figure" maxFontSizeMultiplier={1} style={style}>
-      {text}
-    </Text>
+/** Shrinks a long figure, such as a four-digit count, to its frame. */
+function TileFigure({ frame, ...textProps }: LiveTextProps & { frame: TextFrame }) {
+  const fontSize = useCountState((state) =>
+    getFittedFontSize(textProps.selectText(state).length, frame),
   );
+  return <LiveText numberOfLines={1} style={[styles.part, frame, { fontSize }]} {...textProps} />;
 }
 
-function TilePercent({ cellCode, metrics }: TileFigureProps) {
-  const text = useCountState(({ tally }) =>
-    CELL_TYPES[cellCode].countsInTotal
-      ? formatPercent(getPercent(tally.counts[cellCode] ?? 0, tally.total))
-      : 'seen',
-  );
-  const style = getFigureStyle(text, metrics.percentFontSize, metrics);
+/** The parts that no count changes. */
+function TileIdentity({
+  cellCode,
+  panel,
+  layout,
+}: Omit<CellTileProps, 'size'> & { layout: TileLayout }) {
+  const { size, ...imagePosition } = layout.image;
   return (
-    <Text isNumeric color="neutral" maxFontSizeMultiplier={1} style={style}>
-      {text}
-    </Text>
+    <>
+      <CellImage cellCode={cellCode} size={size} style={[styles.part, imagePosition]} />
+      <Text
+        isStrong
+        numberOfLines={1}
+        maxFontSizeMultiplier={1}
+        style={[styles.part, layout.label]}
+      >
+        {getTileLabel(cellCode, panel, layout.label)}
+      </Text>
+      <View style={[styles.part, layout.keyCap]}>
+        <CellKeyCap cellCode={cellCode} />
+      </View>
+    </>
   );
 }
 
 export function CellTile({ cellCode, panel, size }: CellTileProps) {
-  const metrics = getTileMetrics(size);
-  const image = <CellImage cellCode={cellCode} size={metrics.imageSize} />;
-  const keyCap = <CellKeyCap cellCode={cellCode} />;
-  const label = (
-    <Text
-      isStrong
-      numberOfLines={1}
-      maxFontSizeMultiplier={1}
-      style={{
-        fontSize: metrics.labelFontSize,
-        lineHeight: Math.round(metrics.labelFontSize * 1.3),
-      }}
-    >
-      {getTileLabel(cellCode, panel, metrics)}
-    </Text>
-  );
-  const figures = (
-    <>
-      <TileCount cellCode={cellCode} metrics={metrics} />
-      <TilePercent cellCode={cellCode} metrics={metrics} />
-    </>
-  );
-
+  const layout = getTileLayout(size);
   return (
     <TileTouchArea cellCode={cellCode} style={size}>
-      <TileSurface cellCode={cellCode} style={{ padding: metrics.padding - 1 }}>
-        {metrics.isStacked ? (
-          <>
-            <View style={styles.stackedImage}>{image}</View>
-            {label}
-            <View style={styles.stackedFigures}>{figures}</View>
-            <View style={[styles.corner, { margin: metrics.padding - 2 }]}>{keyCap}</View>
-          </>
-        ) : (
-          <>
-            <View style={styles.sideImage}>
-              {image}
-              <View style={styles.sideFigures}>{figures}</View>
-            </View>
-            <View style={styles.labelRow}>
-              {label}
-              {keyCap}
-            </View>
-          </>
-        )}
+      <TileSurface cellCode={cellCode}>
+        <TileIdentity cellCode={cellCode} panel={panel} layout={layout} />
+        <TileFigure
+          variant="figure"
+          frame={layout.count}
+          selectText={({ tally }) => String(tally.counts[cellCode] ?? 0)}
+        />
+        <TileFigure
+          color="neutral"
+          frame={layout.percent}
+          selectText={({ tally }) =>
+            CELL_TYPES[cellCode].countsInTotal
+              ? formatPercent(getPercent(tally.counts[cellCode] ?? 0, tally.total))
+              : 'seen'
+          }
+        />
       </TileSurface>
     </TileTouchArea>
   );
 }
 
 const styles = StyleSheet.create({
-  stackedImage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  stackedFigures: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between' },
-  corner: { position: 'absolute', top: 0, right: 0 },
-  sideImage: { flex: 1, justifyContent: 'center' },
-  sideFigures: { ...StyleSheet.absoluteFill, alignItems: 'flex-end', justifyContent: 'center' },
-  labelRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingLeft: 2,
-  },
+  part: { position: 'absolute' },
 });

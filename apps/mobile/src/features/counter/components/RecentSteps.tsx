@@ -2,7 +2,7 @@ import { getRecentSteps, type CellCode } from '@cytally/domain';
 import { StyleSheet, View } from 'react-native';
 import { CellImage, Text, Touchable } from '@/components';
 import { useCountState } from '../session/session-context';
-import { getStepLabel } from '../step-label';
+import { getStepLabel } from '../cell-labels';
 
 interface RecentStepsProps {
   onSelect: (cellCode: CellCode) => void;

@@ -6,7 +6,7 @@ import { selectLastStep, useCountSession, useCountState } from '../session/sessi
 
 interface TileSurfaceProps {
   cellCode: CellCode;
-  style: StyleProp<ViewStyle>;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 

@@ -10,24 +10,24 @@ interface TileTouchAreaProps {
   children: ReactNode;
 }
 
-/** A tap that has timed out ignores further fingers until the first one lifts. */
-const TAP_TIMEOUT_MS = 60_000;
+/** Farther than any screen is wide, so the gesture only reports touches and never activates. */
+const ACTIVATION_DISTANCE = 100_000;
 
-/** Counts on touch-down. `Pressable` would lose overlapping touches and very short ones. */
+/**
+ * Counts each finger as it comes down. `Pressable` loses overlapping and very short touches, and
+ * a tap gesture begins only once for two fingers on one tile.
+ */
 export function TileTouchArea({ cellCode, style, children }: TileTouchAreaProps) {
   const { recordCell } = useCountSession();
   const gesture = useMemo(
     () =>
-      Gesture.Tap()
+      Gesture.Pan()
         .withTestId(`cell-gesture-${cellCode}`)
         .runOnJS(true)
-        .maxDuration(TAP_TIMEOUT_MS)
-        .onBegin(() => recordCell(cellCode, 'tap'))
-        // `onBegin` reports only the first finger on a tile.
-        .onTouchesDown(({ changedTouches, numberOfTouches }) => {
-          const additionalFingerCount = Math.min(changedTouches.length, numberOfTouches - 1);
-          for (let index = 0; index < additionalFingerCount; index++) recordCell(cellCode, 'tap');
-        }),
+        .minDistance(ACTIVATION_DISTANCE)
+        .onTouchesDown(({ changedTouches }) =>
+          changedTouches.forEach(() => recordCell(cellCode, 'tap')),
+        ),
     [cellCode, recordCell],
   );
   return (

@@ -3,7 +3,9 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { Icon, Text, Touchable } from '@/components';
 import { createThemedStyles, radii, spacing } from '@/theme';
 import { selectLastStep, useCountSession, useCountState } from '../session/session-context';
-import { getStepLabel } from '../step-label';
+import { getStepLabel } from '../cell-labels';
+import type { CountSessionState } from '../session/count-session';
+import { LiveText } from './LiveText';
 
 interface UndoButtonProps {
   disabled?: boolean;
@@ -11,24 +13,9 @@ interface UndoButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function StepName() {
-  const styles = useThemedStyles();
-  const label = useCountState((state) => {
-    const step = selectLastStep(state);
-    return step ? getStepLabel(step, state.panel) : null;
-  });
-  if (label === null) return null;
-  return (
-    <Text
-      variant="caption"
-      color="neutral"
-      numberOfLines={1}
-      maxFontSizeMultiplier={1}
-      style={styles.stepName}
-    >
-      {label}
-    </Text>
-  );
+function selectStepName(state: CountSessionState): string {
+  const step = selectLastStep(state);
+  return step ? getStepLabel(step, state.panel) : '';
 }
 
 /** Its accessible name is its text, which names the step that it will reverse. */
@@ -47,7 +34,15 @@ export function UndoButton({ disabled, testID, style }: UndoButtonProps) {
       <Text isStrong maxFontSizeMultiplier={1}>
         Undo
       </Text>
-      <StepName />
+      {canUndo && (
+        <LiveText
+          variant="caption"
+          color="neutral"
+          numberOfLines={1}
+          style={styles.stepName}
+          selectText={selectStepName}
+        />
+      )}
     </Touchable>
   );
 }
