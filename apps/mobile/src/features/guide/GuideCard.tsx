@@ -3,11 +3,11 @@ import { Image, View } from 'react-native';
 import { getArtworkSizes } from './artwork-scale';
 import { MORPHOLOGY } from './morphology';
 import { Card, CellImage, Row, Text } from '@/components';
-import { createThemedStyles, spacing, useTheme } from '@/theme';
+import { createThemedStyles, spacing, useTheme, useWideLayout } from '@/theme';
 
 const RED_CELL_IMAGE = require('../../../assets/cells/red_cell.png');
-const POINTS_PER_MICROMETER = 7;
-const MAX_ARTWORK_SIZE = 182;
+const POINTS_PER_MICROMETER = 8;
+const MAX_ARTWORK_SIZE = 208;
 
 interface GuideCardProps {
   cellCode: CellCode;
@@ -29,6 +29,7 @@ function Fact({ label, text }: { label: string; text: string }) {
 export function GuideCard({ cellCode, stageLabel }: GuideCardProps) {
   const styles = useThemedStyles();
   const { artworkOpacity } = useTheme();
+  const isWide = useWideLayout();
   const { label } = CELL_TYPES[cellCode];
   const { diameter, nucleus, cytoplasm, distinction } = MORPHOLOGY[cellCode];
   const { cellSize, redCellSize } = getArtworkSizes(
@@ -43,7 +44,7 @@ export function GuideCard({ cellCode, stageLabel }: GuideCardProps) {
         role="img"
         aria-label={`${label} beside a red cell, to scale`}
         gap="lg"
-        style={styles.artwork}
+        style={[styles.artwork, isWide && styles.uniformArtwork]}
       >
         <CellImage cellCode={cellCode} size={cellSize} />
         <View style={styles.redCell}>
@@ -81,11 +82,13 @@ export function GuideCard({ cellCode, stageLabel }: GuideCardProps) {
 const useThemedStyles = createThemedStyles(({ colors }) => ({
   card: { flexGrow: 1 },
   artwork: {
-    height: MAX_ARTWORK_SIZE + spacing.sm,
+    paddingVertical: spacing.md,
     justifyContent: 'center',
     borderBottomWidth: 1,
     borderColor: colors.hairline,
   },
+  // Cards side by side need one height, so that their texts line up.
+  uniformArtwork: { height: MAX_ARTWORK_SIZE + 2 * spacing.md },
   redCell: { alignItems: 'center', gap: spacing.xs },
   texts: { gap: spacing.sm, padding: spacing.lg },
   facts: { gap: spacing.xs },

@@ -7,7 +7,8 @@ import {
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { EmptyCountNotice } from './EmptyCountNotice';
-import { CaseFields } from './form/CaseFields';
+import { IdentifierField } from './form/IdentifierField';
+import { SpecimenFields } from './form/SpecimenFields';
 import { useCaseForm } from './form/use-case-form';
 import { WbcField } from './form/WbcField';
 import { Button, ConfirmationSheet, Notice, Screen } from '@/components';
@@ -66,7 +67,13 @@ function CaseEditor({ entry: { savedCase, record } }: { entry: CaseEntry }) {
           message={`Saving also stores the changed count of ${formatCellCount(tally.total)}, and marks the case as amended.`}
         />
       )}
-      <CaseFields form={form} mode={mode} />
+      <IdentifierField
+        form={form}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('specimenSource')}
+      />
+      <SpecimenFields form={form} mode={mode} />
       {mode === 'blood' && (
         <WbcField form={form} draft={draft} nrbcCount={tally.counts.nrbc ?? 0} />
       )}

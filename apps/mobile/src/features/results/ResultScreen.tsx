@@ -6,7 +6,8 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { EditableResultTable } from './EditableResultTable';
 import { EmptyCountNotice } from './EmptyCountNotice';
-import { CaseFields } from './form/CaseFields';
+import { IdentifierField } from './form/IdentifierField';
+import { SpecimenFields } from './form/SpecimenFields';
 import { useCaseForm } from './form/use-case-form';
 import { ResultSummary } from './ResultSummary';
 import { ResultTable } from './ResultTable';
@@ -50,19 +51,9 @@ function DraftResult({ draft }: { draft: Draft }) {
     });
   }
 
-  const details = (
-    <Section title="Case details">
-      <CaseFields
-        form={form}
-        mode={differential.mode}
-        identifierProps={{
-          autoFocus: focus === 'identifier',
-          hint: 'Enter or Go saves and starts the next count.',
-          returnKeyType: 'go',
-          returnKeyLabel: SAVE_AND_NEXT_LABEL,
-          onSubmitEditing: saveAndStartNext,
-        }}
-      />
+  const specimenSection = (
+    <Section title="Specimen and notes">
+      <SpecimenFields form={form} mode={differential.mode} />
     </Section>
   );
 
@@ -87,14 +78,14 @@ function DraftResult({ draft }: { draft: Draft }) {
             variant="outline"
             label={SAVE_AND_NEXT_LABEL}
             disabled={isEmpty}
-            style={styles.footerButton}
+            style={styles.nextButton}
             onPress={saveAndStartNext}
           />
           <Button
             testID="save-case"
             label="Save"
             disabled={isEmpty}
-            style={styles.footerButton}
+            style={styles.saveButton}
             onPress={() => saveAndOpenCase()}
           />
         </Row>
@@ -104,12 +95,21 @@ function DraftResult({ draft }: { draft: Draft }) {
       <Columns
         first={
           <>
+            {/* First, so that a run of smears never scrolls the figures and notices out of view. */}
+            <IdentifierField
+              form={form}
+              autoFocus={focus === 'identifier'}
+              hint="Enter or Go saves and starts the next count."
+              returnKeyType="go"
+              returnKeyLabel={SAVE_AND_NEXT_LABEL}
+              onSubmitEditing={saveAndStartNext}
+            />
             <ResultSummary
               differential={differential}
               target={target}
               onCountMore={() => resumeCounting(getRaisedTarget(total, target))}
             />
-            {isWide && details}
+            {isWide && specimenSection}
           </>
         }
         second={
@@ -119,7 +119,7 @@ function DraftResult({ draft }: { draft: Draft }) {
             ) : (
               <ResultTable differential={differential} target={target} />
             )}
-            {!isWide && details}
+            {!isWide && specimenSection}
             <ListGroup>
               <ListRow
                 testID="open-export"
@@ -150,5 +150,6 @@ export function ResultScreen() {
 }
 
 const styles = StyleSheet.create({
-  footerButton: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto', minWidth: '38%' },
+  nextButton: { flexShrink: 1 },
+  saveButton: { flexGrow: 1 },
 });

@@ -17,7 +17,7 @@ export function ThresholdNotices({ notices, onCountMore }: ThresholdNoticesProps
     <Notice
       testID="threshold-notice"
       tone="warning"
-      message={notices.map(formatThresholdNotice).join('\n')}
+      message={notices.map(formatThresholdNotice).join('\n\n')}
       actions={
         onCountMore && (
           <Button

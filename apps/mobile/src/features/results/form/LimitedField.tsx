@@ -4,7 +4,7 @@ import { limitText } from './limit-text';
 import type { CaseForm } from './use-case-form';
 import { TextField, type TextFieldProps } from '@/components';
 
-interface LimitedFieldProps extends Omit<TextFieldProps, 'value' | 'ref'> {
+export interface LimitedFieldProps extends Omit<TextFieldProps, 'value' | 'ref'> {
   form: CaseForm;
   name: keyof typeof TEXT_LIMITS;
 }

@@ -67,7 +67,7 @@ function GroupRows({ group }: { group: DifferentialGroup }) {
 }
 
 function NrbcRow({ differential: { nrbc, marrow } }: Pick<CountTableProps, 'differential'>) {
-  const detail = marrow ? 'Erythroid series' : `${nrbc.count} outside the total`;
+  const detail = marrow ? 'Erythroid series' : `Count ${nrbc.count}, not in total`;
   return (
     <TableRow
       testID="result-row-nrbc"
@@ -121,7 +121,7 @@ export function CountTable({ differential, target }: CountTableProps) {
             <CellName
               cellCode="megakaryocyte"
               label={CELL_TYPES.megakaryocyte.label}
-              detail="Outside the total"
+              detail="Not in total"
             />
           }
         >

@@ -2,13 +2,10 @@ import type { Mode } from '@cytally/domain';
 import { LimitedField } from './LimitedField';
 import { QuickPhrases } from './QuickPhrases';
 import type { CaseForm } from './use-case-form';
-import type { TextFieldProps } from '@/components';
 
-interface CaseFieldsProps {
+interface SpecimenFieldsProps {
   form: CaseForm;
   mode: Mode;
-  /** Overrides the identifier field's focus and return key. */
-  identifierProps?: Omit<Partial<TextFieldProps>, 'value' | 'ref'>;
 }
 
 const SOURCE_EXAMPLES: Record<Mode, string> = {
@@ -16,23 +13,10 @@ const SOURCE_EXAMPLES: Record<Mode, string> = {
   marrow: 'Such as posterior iliac crest',
 };
 
-export function CaseFields({ form, mode, identifierProps }: CaseFieldsProps) {
+/** The specimen source, the notes and their quick phrases. */
+export function SpecimenFields({ form, mode }: SpecimenFieldsProps) {
   return (
     <>
-      <LimitedField
-        form={form}
-        name="identifier"
-        testID="identifier-input"
-        label="Identifier"
-        placeholder="Patient or accession number"
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('specimenSource')}
-        {...identifierProps}
-      />
       <LimitedField
         form={form}
         name="specimenSource"
