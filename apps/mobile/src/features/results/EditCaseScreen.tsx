@@ -74,9 +74,7 @@ function CaseEditor({ entry: { savedCase, record } }: { entry: CaseEntry }) {
         onSubmitEditing={() => form.setFocus('specimenSource')}
       />
       <SpecimenFields form={form} mode={mode} />
-      {mode === 'blood' && (
-        <WbcField form={form} draft={draft} nrbcCount={tally.counts.nrbc ?? 0} />
-      )}
+      {mode === 'blood' && <WbcField form={form} nrbcCount={tally.counts.nrbc ?? 0} />}
       <ConfirmationSheet
         isVisible={isConfirmingDiscard}
         isDestructive

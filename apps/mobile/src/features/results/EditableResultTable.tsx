@@ -20,7 +20,7 @@ export function EditableResultTable({ form, draft, counts }: EditableResultTable
     <ResultTable
       differential={getDifferential({ panel: draft.panel, counts, wbc })}
       target={draft.target}
-      wbcField={<WbcField form={form} draft={draft} nrbcCount={counts.nrbc ?? 0} />}
+      wbcField={<WbcField form={form} nrbcCount={counts.nrbc ?? 0} />}
     />
   );
 }

@@ -2,8 +2,9 @@ import { getDifferential, getRaisedTarget, type Draft } from '@cytally/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
+import { DeferredContent } from './DeferredContent';
 import { EditableResultTable } from './EditableResultTable';
 import { EmptyCountNotice } from './EmptyCountNotice';
 import { IdentifierField } from './form/IdentifierField';
@@ -28,13 +29,19 @@ function DraftResult({ draft }: { draft: Draft }) {
   const differential = useMemo(() => getDifferential({ panel, counts }), [panel, counts]);
   const isEmpty = total === 0;
 
-  function resumeCounting(nextTarget: number | null): void {
-    exitOnce(() => {
-      const hasContinued = nextTarget !== null && total >= nextTarget;
-      drafts.updateDraft(id, { stage: 'counting', target: nextTarget, hasContinued });
-      router.replace(`/count/${id}`);
-    });
-  }
+  const resumeCounting = useCallback(
+    (nextTarget: number | null) =>
+      exitOnce(() => {
+        const hasContinued = nextTarget !== null && total >= nextTarget;
+        drafts.updateDraft(id, { stage: 'counting', target: nextTarget, hasContinued });
+        router.replace(`/count/${id}`);
+      }),
+    [exitOnce, drafts, id, total],
+  );
+  const countMore = useCallback(
+    () => resumeCounting(getRaisedTarget(total, target)),
+    [resumeCounting, total, target],
+  );
 
   /** Case Detail takes the position of this screen, and stays below `page`. */
   function saveAndOpenCase(page?: 'export' | 'insight'): void {
@@ -104,16 +111,12 @@ function DraftResult({ draft }: { draft: Draft }) {
               returnKeyLabel={SAVE_AND_NEXT_LABEL}
               onSubmitEditing={saveAndStartNext}
             />
-            <ResultSummary
-              differential={differential}
-              target={target}
-              onCountMore={() => resumeCounting(getRaisedTarget(total, target))}
-            />
-            {isWide && specimenSection}
+            <ResultSummary differential={differential} target={target} onCountMore={countMore} />
+            {isWide && <DeferredContent>{specimenSection}</DeferredContent>}
           </>
         }
         second={
-          <>
+          <DeferredContent>
             {differential.mode === 'blood' ? (
               <EditableResultTable form={form} draft={draft} counts={counts} />
             ) : (
@@ -138,7 +141,7 @@ function DraftResult({ draft }: { draft: Draft }) {
                 onPress={() => saveAndOpenCase('insight')}
               />
             </ListGroup>
-          </>
+          </DeferredContent>
         }
       />
     </Screen>

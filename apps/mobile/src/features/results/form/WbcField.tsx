@@ -1,11 +1,9 @@
 import {
   formatPerMicroliter,
   formatWbc,
-  hasUnresolvedWbc,
   isIncompleteWbcInput,
   MAX_WBC_TEXT_LENGTH,
   parseWbcInput,
-  type Draft,
 } from '@cytally/domain';
 import { useController, useWatch } from 'react-hook-form';
 import { limitText } from './limit-text';
@@ -14,7 +12,6 @@ import { Button, Notice, SegmentedControl, Text, TextField } from '@/components'
 
 interface WbcFieldProps {
   form: CaseForm;
-  draft: Draft;
   nrbcCount: number;
 }
 
@@ -25,16 +22,12 @@ const NRBC_ANSWERS = [
   { value: false, label: 'No, correct it' },
 ];
 
-export function WbcField({ form, draft, nrbcCount }: WbcFieldProps) {
+export function WbcField({ form, nrbcCount }: WbcFieldProps) {
   const { control, setValue } = form;
   const {
     field: { ref, value, onChange },
     fieldState: { invalid: hasBlockedSave },
-  } = useController({
-    control,
-    name: 'wbcText',
-    rules: { validate: (_text, values) => !hasUnresolvedWbc({ ...draft, ...values }) },
-  });
+  } = useController({ control, name: 'wbcText' });
   const [isConfirmed, excludesNrbc] = useWatch({
     control,
     name: ['isWbcConfirmed', 'wbcExcludesNrbc'],

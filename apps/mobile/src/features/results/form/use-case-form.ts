@@ -1,5 +1,5 @@
-import { replayEventLog, type Draft } from '@cytally/domain';
-import { useEffect, useMemo, useRef } from 'react';
+import { hasUnresolvedWbc, replayEventLog, type Draft } from '@cytally/domain';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useToast } from '@/components';
 import { useStores } from '@/stores/store-hooks';
@@ -20,6 +20,10 @@ export function useCaseForm(draft: Draft) {
   const { identifier, specimenSource, notes, wbcText, isWbcConfirmed, wbcExcludesNrbc } = draft;
   const form = useForm<CaseFormValues>({
     defaultValues: { identifier, specimenSource, notes, wbcText, isWbcConfirmed, wbcExcludesNrbc },
+    resolver: (values) =>
+      hasUnresolvedWbc({ ...draft, ...values })
+        ? { values: {}, errors: { wbcText: { type: 'unresolved' } } }
+        : { values, errors: {} },
   });
 
   useEffect(
@@ -32,11 +36,11 @@ export function useCaseForm(draft: Draft) {
   );
 
   /** The screen takes touches while it animates away, so only the first exit runs. */
-  function exitOnce(exit: () => void): void {
+  const exitOnce = useCallback((exit: () => void) => {
     if (hasExited.current) return;
     hasExited.current = true;
     exit();
-  }
+  }, []);
 
   /** `navigate` runs at once, without waiting for storage. An invalid field gets the focus instead. */
   function saveCase(navigate: () => void): void {
