@@ -18,7 +18,7 @@ test.each([
   [100, 500, '16.580', '23.779'],
   [1, 1, '2.500', '100.000'],
 ])('%i of %i has the limits %s and %s', (count, total, expectedLower, expectedUpper) => {
-  const { lower, upper } = getInterval(count, total)!;
+  const { lower, upper } = getInterval(count, total);
 
   expect([lower.toFixed(3), upper.toFixed(3)]).toEqual([expectedLower, expectedUpper]);
 });
@@ -34,7 +34,7 @@ test('a total of 0 has no interval', () => {
 test('an interval contains its estimate and stays between 0 and 100', () => {
   fc.assert(
     fc.property(proportions, ({ count, total }) => {
-      const { lower, upper } = getInterval(count, total)!;
+      const { lower, upper } = getInterval(count, total);
       const values = [0, lower, (count / total) * 100, upper, 100];
 
       expect([...values].sort((first, second) => first - second)).toEqual(values);
@@ -47,8 +47,8 @@ test('an interval contains its estimate and stays between 0 and 100', () => {
 test('the interval of the complement is the mirror image', () => {
   fc.assert(
     fc.property(proportions, ({ count, total }) => {
-      expect(getInterval(total - count, total)!.upper).toBeCloseTo(
-        100 - getInterval(count, total)!.lower,
+      expect(getInterval(total - count, total).upper).toBeCloseTo(
+        100 - getInterval(count, total).lower,
         6,
       );
     }),

@@ -19,7 +19,7 @@ const PUBLISHED_COUNTS = {
 const marrowCounts = fc.dictionary(fc.constantFrom(...PANEL_CELLS.marrow), fc.nat(500));
 
 const getMarrowDifferential = (counts: CellCounts) => getDifferential({ panel: 'marrow', counts });
-const getMarrowValues = (counts: CellCounts) => getMarrowDifferential(counts).marrow!;
+const getMarrowValues = (counts: CellCounts) => getMarrowDifferential(counts).marrow;
 
 test('the published 200-cell marrow has 48.5% blasts', () => {
   const { total, rows } = getMarrowDifferential(PUBLISHED_COUNTS);
@@ -65,13 +65,13 @@ test('the NRBC line is the erythroid series per 100 cells', () => {
 test('a stage has its share of its own series', () => {
   const { groups } = getMarrowValues({ band: 60, proerythroblast: 10, basophilic_normoblast: 30 });
 
-  expect(groups[1]!.rows.map((row) => row.groupPercent)).toEqual([25, 75, 0, 0]);
+  expect(groups[1].rows.map((row) => row.groupPercent)).toEqual([25, 75, 0, 0]);
 });
 
 test('the stages of an empty series have no share', () => {
   const { groups } = getMarrowValues({ band: 60 });
 
-  expect(groups[1]!.rows.map((row) => row.groupPercent)).toEqual([null, null, null, null]);
+  expect(groups[1].rows.map((row) => row.groupPercent)).toEqual([null, null, null, null]);
 });
 
 test('a WBC is ignored in marrow mode', () => {
@@ -88,7 +88,7 @@ test('the lineage subtotals sum to the total', () => {
     fc.property(marrowCounts, (counts) => {
       const { marrow, total } = getMarrowDifferential(counts);
 
-      expect(marrow!.groups.reduce((sum, group) => sum + group.count, 0)).toBe(total);
+      expect(marrow.groups.reduce((sum, group) => sum + group.count, 0)).toBe(total);
     }),
   );
 });

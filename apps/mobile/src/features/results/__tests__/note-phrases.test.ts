@@ -37,7 +37,7 @@ test('removing a phrase keeps the text around it', () => {
 test('an appended phrase is detected', () => {
   fc.assert(
     fc.property(fc.string(), fc.constantFrom(...ALL_PHRASES), (notes, phrase) => {
-      expect(hasPhrase(appendPhrase(notes, phrase)!, phrase)).toBe(true);
+      expect(hasPhrase(appendPhrase(notes, phrase), phrase)).toBe(true);
     }),
   );
 });
@@ -45,7 +45,7 @@ test('an appended phrase is detected', () => {
 test('appending and removing a phrase restores the notes, apart from trailing whitespace', () => {
   fc.assert(
     fc.property(fc.string(), fc.constantFrom(...ALL_PHRASES), (notes, phrase) => {
-      expect(removePhrase(appendPhrase(notes, phrase)!, phrase).trimEnd()).toBe(notes.trimEnd());
+      expect(removePhrase(appendPhrase(notes, phrase), phrase).trimEnd()).toBe(notes.trimEnd());
     }),
   );
 });

@@ -56,6 +56,8 @@ export function WbcField({ form, nrbcCount }: WbcFieldProps) {
         aria-label="WBC in ×10⁹/L (optional)"
         value={value}
         maxLength={MAX_WBC_TEXT_LENGTH}
+        // Result mounts this field after its first frame, and Save can come before that.
+        autoFocus={hasBlockedSave}
         inputMode="decimal"
         autoComplete="off"
         returnKeyType="done"

@@ -1,6 +1,6 @@
 import { hasUnresolvedWbc, replayEventLog, type Draft } from '@cytally/domain';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useForm, type ResolverResult, type UseFormReturn } from 'react-hook-form';
 import { useToast } from '@/components';
 import { useStores } from '@/stores/store-hooks';
 
@@ -20,7 +20,7 @@ export function useCaseForm(draft: Draft) {
   const { identifier, specimenSource, notes, wbcText, isWbcConfirmed, wbcExcludesNrbc } = draft;
   const form = useForm<CaseFormValues>({
     defaultValues: { identifier, specimenSource, notes, wbcText, isWbcConfirmed, wbcExcludesNrbc },
-    resolver: (values) =>
+    resolver: (values): ResolverResult<CaseFormValues> =>
       hasUnresolvedWbc({ ...draft, ...values })
         ? { values: {}, errors: { wbcText: { type: 'unresolved' } } }
         : { values, errors: {} },
