@@ -1,9 +1,10 @@
 import { PACK_SIZES, PRODUCT_IDS, type Balance, type ProductId } from '@cytally/domain';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useCreditQueues } from '../CreditProvider';
 import type { PurchaseQueue } from '../purchase-queue';
+import { useOfferMutation } from '../use-offer-mutation';
 import { PackPicker } from './PackPicker';
 import { PurchaseNotice } from './PurchaseNotice';
 import { RetryNotice } from './RetryNotice';
@@ -53,16 +54,14 @@ function PackOffer({ userId, balance, billing, purchaseQueue }: PackOfferProps) 
     gcTime: 0,
     retry: 1,
   });
-  const purchaseMutation = useMutation({
-    networkMode: 'always',
-    mutationFn: (productId: ProductId) =>
-      purchaseQueue.buyPack(userId, balance.accountToken, productId),
-  });
 
   const products = productQuery.data ?? [];
   const selectedId = (products.find(({ productId }) => productId === chosenId) ?? products[0])
     ?.productId;
-  const isStoreSilent = productQuery.isError || productQuery.data?.length === 0;
+  const purchaseMutation = useOfferMutation('pack', async () => {
+    if (selectedId) await purchaseQueue.buyPack(userId, balance.accountToken, selectedId);
+  });
+  const hasNoPrices = productQuery.isError || productQuery.data?.length === 0;
   const showsPurchases = purchaseState.userId === userId && !purchaseMutation.isPending;
 
   return (
@@ -77,7 +76,7 @@ function PackOffer({ userId, balance, billing, purchaseQueue }: PackOfferProps) 
         selectedId={selectedId}
         onSelect={setChosenId}
       />
-      {isStoreSilent && isOnline && (
+      {hasNoPrices && isOnline && (
         <RetryNotice message="The store sent no prices." query={productQuery} />
       )}
       {purchaseMutation.isError && (
@@ -90,7 +89,7 @@ function PackOffer({ userId, balance, billing, purchaseQueue }: PackOfferProps) 
         label={selectedId ? `Buy ${PACK_SIZES[selectedId]} credits` : 'Buy credits'}
         disabled={!selectedId || !isOnline}
         isBusy={purchaseMutation.isPending}
-        onPress={() => selectedId && purchaseMutation.mutate(selectedId)}
+        onPress={purchaseMutation.startOffer}
       />
       <Footnote>
         {isOnline ? 'One-time purchase. No subscription.' : 'Buying needs a connection.'}

@@ -1,5 +1,4 @@
 import { DAILY_REWARDED_AD_LIMIT, REWARDED_AD_CREDITS, type Balance } from '@cytally/domain';
-import { useMutation } from '@tanstack/react-query';
 import dayjs from 'dayjs';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import Clock from 'lucide-react-native/icons/clock';
@@ -7,6 +6,7 @@ import { useStore } from 'zustand';
 import { useCreditQueues } from '../CreditProvider';
 import { formatCreditCount } from '../format-credits';
 import type { RewardQueue } from '../reward-queue';
+import { useOfferMutation } from '../use-offer-mutation';
 import { Badge, formatDay, ListGroup, ListRow, Notice, useToast } from '@/components';
 import type { AvailableAdService } from '@/services/ad-service';
 import { useServices } from '@/services/services';
@@ -24,7 +24,7 @@ interface AdOfferProps extends RewardedAdCardProps {
 
 const TITLE = 'Watch an ad';
 
-/** Only the title is dimmed, so that the reason keeps its contrast. */
+/** Not a disabled button, whose dimming would make the reason hard to read. */
 function DisabledAdRow({ reason }: { reason: string }) {
   return (
     <ListGroup>
@@ -40,13 +40,10 @@ function AdOffer({ userId, balance, ads, rewardQueue }: AdOfferProps) {
     rewardQueue.store,
     (state) => state.tokensByUser[userId]?.length ?? 0,
   );
-  const adMutation = useMutation({
-    networkMode: 'always',
-    async mutationFn() {
-      const result = await ads.showRewardedAd(balance.accountToken);
-      if (result.status === 'earned') await rewardQueue.addReward(userId, result.rewardToken);
-      else showToast('The ad was closed early, so no credit was added', 'neutral');
-    },
+  const adMutation = useOfferMutation('ad', async () => {
+    const result = await ads.showRewardedAd(balance.accountToken);
+    if (result.status === 'earned') await rewardQueue.addReward(userId, result.rewardToken);
+    else showToast('The ad was closed early, so no credit was added', 'neutral');
   });
   const adsLeft = Math.max(0, balance.rewardedAdsLeft - unclaimedCount);
   const resetTime = dayjs(balance.rewardedAdsResetAt).format('HH:mm');
@@ -69,7 +66,7 @@ function AdOffer({ userId, balance, ads, rewardQueue }: AdOfferProps) {
             trailing={<Badge label={`+${formatCreditCount(REWARDED_AD_CREDITS)}`} tone="accent" />}
             hasChevron={false}
             disabled={adMutation.isPending}
-            onPress={() => adMutation.mutate()}
+            onPress={adMutation.startOffer}
           />
         </ListGroup>
       )}
