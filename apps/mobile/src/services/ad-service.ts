@@ -11,7 +11,7 @@ export interface AvailableAdService {
   /** Sizes itself, and renders nothing while it has no ad. It receives no case data. */
   Banner: ComponentType;
   /** Resolves when the ad has closed. Rejects when no ad could be loaded or shown. */
-  showRewardedAd(accountToken: string): Promise<RewardedAdResult>;
+  showRewardedAd(userId: string): Promise<RewardedAdResult>;
 }
 
 /** Unavailable in a build without an ad network. */

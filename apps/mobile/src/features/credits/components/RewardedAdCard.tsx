@@ -41,7 +41,7 @@ function AdOffer({ userId, balance, ads, rewardQueue }: AdOfferProps) {
     (state) => state.tokensByUser[userId]?.length ?? 0,
   );
   const adMutation = useOfferMutation('ad', async () => {
-    const result = await ads.showRewardedAd(balance.accountToken);
+    const result = await ads.showRewardedAd(userId);
     if (result.status === 'earned') await rewardQueue.addReward(userId, result.rewardToken);
     else showToast('The ad was closed early, so no credit was added', 'neutral');
   });
