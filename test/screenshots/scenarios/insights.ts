@@ -85,7 +85,13 @@ export const scenarios: Scenario[] = [
   createScenario('done', 'Earlier insight', { insights: [insight, earlierInsight] }),
   createScenario('earlier-count', 'Based on an earlier count', { insights: [earlierInsight] }),
   createScenario('failed', 'Insight failed', { insights: [toFailedInsight(insight)] }),
-  createScenario('case-detail', 'Possible interpretations', { insights: [insight], path: '' }),
+  {
+    name: 'case-detail',
+    async prepare(page) {
+      await openInsight(page, { insights: [insight], path: '' });
+      await page.getByTestId('insight-summary').scrollIntoViewIfNeeded();
+    },
+  },
   {
     name: 'not-configured',
     async prepare(page) {

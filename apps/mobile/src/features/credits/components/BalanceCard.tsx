@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { formatRefill } from '../format-credits';
 import { Card, Row, Skeleton, Text } from '@/components';
 import { useStores } from '@/stores/store-hooks';
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createThemedStyles, radii, spacing, textRoles } from '@/theme';
 
 interface BucketLegendProps {
   bucket: 'free' | 'paid';
@@ -36,7 +36,7 @@ export function BalanceCard({ balance }: { balance: Balance }) {
   return (
     <Card testID="balance-card">
       <Row accessible isWrapping style={styles.total}>
-        <Text variant="display">{total}</Text>
+        <Text variant="figure" style={styles.figure}>{total}</Text>
         <Text variant="detail" color="neutral">
           {total === 1 ? 'credit' : 'credits'} · {INSIGHT_COST} per insight
         </Text>
@@ -67,6 +67,7 @@ export function BalanceCardSkeleton() {
 }
 
 const useThemedStyles = createThemedStyles(({ colors, contentColors, name }) => ({
+  figure: { fontSize: textRoles.display.fontSize, lineHeight: textRoles.display.lineHeight },
   total: { alignItems: 'baseline' },
   bar: { flexDirection: 'row', gap: 2, height: 8, borderRadius: radii.pill, overflow: 'hidden' },
   emptyBar: { backgroundColor: colors.inset },

@@ -26,7 +26,7 @@ function getNoticeText({ blocker, savedCase, balance }: BlockerNoticeProps) {
     case 'too_few_cells':
       return {
         title: `Needs at least ${MIN_INSIGHT_TOTAL} cells`,
-        message: `This count has ${formatCellCount(total)}. Count ${MIN_INSIGHT_TOTAL - total} more and save it.`,
+        message: `This count has ${formatCellCount(total)}. Count ${MIN_INSIGHT_TOTAL - total} more, then save the case.`,
       };
     case 'signed_out':
       return {
@@ -52,5 +52,5 @@ function getNoticeText({ blocker, savedCase, balance }: BlockerNoticeProps) {
 }
 
 export function BlockerNotice(props: BlockerNoticeProps) {
-  return <Notice tone="warning" {...getNoticeText(props)} />;
+  return <Notice tone={props.blocker === 'signed_out' ? 'accent' : 'warning'} {...getNoticeText(props)} />;
 }

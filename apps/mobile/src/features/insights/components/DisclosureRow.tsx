@@ -7,12 +7,13 @@ interface DisclosureRowProps {
   icon: IconGlyph;
   title: string;
   subtitle: string;
+  isInitiallyExpanded?: boolean;
   /** Shown below the row while it is expanded. */
   children: ReactNode;
 }
 
-export function DisclosureRow({ children, ...rowProps }: DisclosureRowProps) {
-  const [isExpanded, setIsExpanded] = useState(false);
+export function DisclosureRow({ isInitiallyExpanded = false, children, ...rowProps }: DisclosureRowProps) {
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   return (
     <>
       <ListGroup>

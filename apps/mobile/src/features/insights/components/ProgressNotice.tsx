@@ -12,10 +12,26 @@ interface ProgressNoticeProps {
   queue: InsightEngine['queue'];
 }
 
+const SENDING_NOTICE = {
+  tone: 'accent',
+  icon: Sparkles,
+  title: 'Sending the request',
+  message: 'No credit has been spent yet.',
+} as const;
+
+const PENDING_NOTICE = {
+  tone: 'warning',
+  icon: Clock,
+  title: 'Pending',
+  message:
+    'Your request is saved and will be sent once you are connected. No credit is spent until then.',
+} as const;
+
 export function ProgressNotice({ progress, queue }: ProgressNoticeProps) {
   const isOnline = useIsOnline();
   const isServerUnreachable = useStore(queue.status, (state) => state.isServerUnreachable);
-  useAnnouncement(progress.status === 'queued' && !isOnline ? 'Insight pending' : null);
+  const isConnected = isOnline && !isServerUnreachable;
+  useAnnouncement(progress.status === 'queued' && !isConnected ? 'Insight pending' : null);
 
   function renderButton(label: string, onPress: () => void) {
     return <Button label={label} variant="outline" isCompact onPress={onPress} />;
@@ -25,21 +41,14 @@ export function ProgressNotice({ progress, queue }: ProgressNoticeProps) {
     case 'queued':
       return (
         <Notice
-          tone="warning"
-          icon={Clock}
-          title="Pending"
-          message={
-            isOnline && !isServerUnreachable
-              ? 'Your request is next in line. No credit has been spent yet.'
-              : 'Your request is saved and will be sent once you are connected. No credit is spent until then.'
-          }
+          {...(isConnected ? SENDING_NOTICE : PENDING_NOTICE)}
           actions={renderButton('Cancel request', () =>
             queue.discardRequest(progress.request.requestId),
           )}
         />
       );
     case 'running':
-      return isOnline && !isServerUnreachable ? (
+      return isConnected ? (
         <Notice
           tone="accent"
           icon={Sparkles}

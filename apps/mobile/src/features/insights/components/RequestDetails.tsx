@@ -14,6 +14,7 @@ import { ListGroup, ListRow } from '@/components';
 import { formatCreditCount } from '@/features/credits/format-credits';
 import { useUser } from '@/stores/store-hooks';
 import { useIsOnline } from '@/stores/use-is-online';
+import { useWideLayout } from '@/theme';
 
 interface RequestDetailsProps {
   savedCase: SavedCase;
@@ -45,6 +46,7 @@ export function RequestDetails({ savedCase, balance }: RequestDetailsProps) {
         icon={ShieldCheck}
         title="What the AI receives"
         subtitle="Counts only. Never the identifier, source, notes or WBC."
+        isInitiallyExpanded={useWideLayout()}
       >
         <InsightInputTable input={buildInsightInput(savedCase)} />
       </DisclosureRow>

@@ -1,9 +1,8 @@
-import { formatCellCount, getCaseLabel, getTotal, PANEL_LABELS } from '@cytally/domain';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { isBasedOnEarlierCount, isInProgress } from '../case-insights';
 import { BlockerAction } from '../components/BlockerAction';
 import { BlockerNotice } from '../components/BlockerNotice';
+import { CaseHeading } from '../components/CaseHeading';
 import { GenerateButton } from '../components/GenerateButton';
 import { InsightDisclaimer } from '../components/InsightDisclaimer';
 import { InsightList } from '../components/InsightList';
@@ -14,8 +13,9 @@ import { RequestDetails } from '../components/RequestDetails';
 import { useCaseInsights } from '../insight-hooks';
 import { getInsightBlocker } from '../insight-requirements';
 import { useInsightContext } from '../InsightProvider';
-import { Columns, Screen, Text, useAnnouncement } from '@/components';
+import { Columns, Screen, useAnnouncement } from '@/components';
 import { useBalanceQuery } from '@/features/credits/balance-query';
+import { BalanceButton } from '@/features/credits/components/BalanceButton';
 import { CaseRoute } from '@/features/routing/CaseRoute';
 import type { CaseEntry } from '@/stores/case-store';
 import { useStores, useUser } from '@/stores/store-hooks';
@@ -54,14 +54,9 @@ function CaseInsight({ entry }: { entry: CaseEntry }) {
   }
 
   return (
-    <Screen isWide header={{ title: TITLE }} footer={renderFooter()}>
+    <Screen isWide header={{ title: TITLE, actions: balance && <BalanceButton balance={balance} /> }} footer={renderFooter()}>
       <InsightDisclaimer />
-      <View accessible>
-        <Text variant="heading">{getCaseLabel(savedCase)}</Text>
-        <Text variant="caption" color="neutral">
-          {PANEL_LABELS[savedCase.panel]} · {formatCellCount(getTotal(savedCase.counts))}
-        </Text>
-      </View>
+      <CaseHeading savedCase={savedCase} />
       <Columns
         first={
           <>
