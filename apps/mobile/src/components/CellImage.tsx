@@ -1,4 +1,4 @@
-import type { CellCode } from '@cytally/domain';
+import type { CellCode, Mode } from '@cytally/domain';
 import { memo } from 'react';
 import { Image, type ImageStyle, type StyleProp } from 'react-native';
 import { CELL_IMAGES } from './cell-images';
@@ -9,6 +9,12 @@ interface CellImageProps {
   size: number;
   style?: StyleProp<ImageStyle>;
 }
+
+/** The cell that stands for a specimen. */
+export const MODE_ARTWORK: Record<Mode, CellCode> = {
+  blood: 'segmented_neutrophil',
+  marrow: 'myelocyte',
+};
 
 export const CellImage = memo(function CellImage({ cellCode, size, style }: CellImageProps) {
   const { artworkOpacity } = useTheme();

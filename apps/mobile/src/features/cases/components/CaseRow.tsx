@@ -1,22 +1,13 @@
-import {
-  formatCellCount,
-  getCaseLabel,
-  getTotal,
-  MODE_LABELS,
-  type CellCode,
-  type Mode,
-} from '@cytally/domain';
+import { formatCellCount, getCaseLabel, getTotal, MODE_LABELS } from '@cytally/domain';
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { CellImage, formatRecentDate, ListRow } from '@/components';
+import { CellImage, formatRecentDate, ListRow, MODE_ARTWORK } from '@/components';
 import { CaseSyncBadge } from '@/features/sync/components/CaseSyncBadge';
 import type { CaseEntry } from '@/stores/case-store';
 
 interface CaseRowProps {
   entry: CaseEntry;
 }
-
-const MODE_ARTWORK: Record<Mode, CellCode> = { blood: 'segmented_neutrophil', marrow: 'myelocyte' };
 
 export const CaseRow = memo(function CaseRow({ entry }: CaseRowProps) {
   const { savedCase } = entry;

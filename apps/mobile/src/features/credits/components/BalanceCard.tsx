@@ -36,7 +36,9 @@ export function BalanceCard({ balance }: { balance: Balance }) {
   return (
     <Card testID="balance-card">
       <Row accessible isWrapping style={styles.total}>
-        <Text variant="figure" style={styles.figure}>{total}</Text>
+        <Text variant="figure" style={styles.figure}>
+          {total}
+        </Text>
         <Text variant="detail" color="neutral">
           {total === 1 ? 'credit' : 'credits'} · {INSIGHT_COST} per insight
         </Text>

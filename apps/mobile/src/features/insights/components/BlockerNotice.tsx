@@ -52,5 +52,10 @@ function getNoticeText({ blocker, savedCase, balance }: BlockerNoticeProps) {
 }
 
 export function BlockerNotice(props: BlockerNoticeProps) {
-  return <Notice tone={props.blocker === 'signed_out' ? 'accent' : 'warning'} {...getNoticeText(props)} />;
+  return (
+    <Notice
+      tone={props.blocker === 'signed_out' ? 'accent' : 'warning'}
+      {...getNoticeText(props)}
+    />
+  );
 }

@@ -12,7 +12,11 @@ interface DisclosureRowProps {
   children: ReactNode;
 }
 
-export function DisclosureRow({ isInitiallyExpanded = false, children, ...rowProps }: DisclosureRowProps) {
+export function DisclosureRow({
+  isInitiallyExpanded = false,
+  children,
+  ...rowProps
+}: DisclosureRowProps) {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   return (
     <>

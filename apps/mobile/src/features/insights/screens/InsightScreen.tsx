@@ -54,7 +54,11 @@ function CaseInsight({ entry }: { entry: CaseEntry }) {
   }
 
   return (
-    <Screen isWide header={{ title: TITLE, actions: balance && <BalanceButton balance={balance} /> }} footer={renderFooter()}>
+    <Screen
+      isWide
+      header={{ title: TITLE, actions: balance && <BalanceButton balance={balance} /> }}
+      footer={renderFooter()}
+    >
       <InsightDisclaimer />
       <CaseHeading savedCase={savedCase} />
       <Columns
