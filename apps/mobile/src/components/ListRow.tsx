@@ -15,6 +15,8 @@ interface ListRowProps extends Pick<
   icon?: IconGlyph;
   /** Replaces `icon`, such as a cell image. */
   leading?: ReactNode;
+  /** At the end of the title's line, or below a long title, so the subtitle keeps its width. */
+  badge?: ReactNode;
   trailing?: ReactNode;
   color?: ContentColor;
   /** Defaults to true on a row with `onPress`. */
@@ -26,6 +28,7 @@ export function ListRow({
   subtitle,
   icon,
   leading,
+  badge,
   trailing,
   color,
   hasChevron = true,
@@ -35,9 +38,12 @@ export function ListRow({
     <>
       {icon ? <Icon glyph={icon} size={24} color={color} /> : leading}
       <View style={styles.texts}>
-        <Text isStrong color={color}>
-          {title}
-        </Text>
+        <View style={styles.titleLine}>
+          <Text isStrong color={color} style={styles.title}>
+            {title}
+          </Text>
+          {badge}
+        </View>
         {subtitle !== undefined && (
           <Text variant="caption" color="neutral">
             {subtitle}
@@ -72,4 +78,11 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

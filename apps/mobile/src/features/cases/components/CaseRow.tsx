@@ -22,7 +22,7 @@ export const CaseRow = memo(function CaseRow({ entry }: CaseRowProps) {
       title={getCaseLabel(savedCase)}
       subtitle={details.join(' · ')}
       leading={<CellImage cellCode={MODE_ARTWORK[savedCase.mode]} size={40} />}
-      trailing={<CaseSyncBadge entry={entry} />}
+      badge={<CaseSyncBadge entry={entry} />}
       onPress={() => router.navigate(`/cases/${savedCase.id}`)}
     />
   );
