@@ -1,6 +1,6 @@
 import { CELL_TYPES } from '../catalog/cell-types';
-import { MARROW_GROUP_LABELS } from '../catalog/panels';
-import type { DifferentialRow, Proportion } from '../statistics/differential';
+import { MARROW_GROUP_LABELS, type MarrowGroup } from '../catalog/panels';
+import type { DifferentialGroup, DifferentialRow, Proportion } from '../statistics/differential';
 import { formatInterval } from '../statistics/interval';
 import { formatPercentValue, formatTwoDecimals } from '../statistics/rounding';
 import type { Report } from './report';
@@ -9,6 +9,8 @@ import type { Report } from './report';
 export interface ReportRow {
   /** A marrow `group` row is the subtotal of the `cell` rows that follow it. */
   type: 'cell' | 'group';
+  /** Null in blood. */
+  group: MarrowGroup | null;
   code: string;
   label: string;
   proportion: Proportion;
@@ -18,33 +20,37 @@ export interface ReportRow {
   concentrationText: string;
 }
 
-function createRow(
-  type: ReportRow['type'],
-  code: string,
-  label: string,
-  proportion: Proportion,
-  concentration: number | null,
-): ReportRow {
+function createCellRow(row: DifferentialRow, group: MarrowGroup | null): ReportRow {
   return {
-    type,
-    code,
-    label,
-    proportion,
-    percentText: formatPercentValue(proportion.percent),
-    intervalText: formatInterval(proportion.interval),
-    concentrationText: concentration === null ? '' : formatTwoDecimals(concentration),
+    type: 'cell',
+    group,
+    code: row.cellCode,
+    label: CELL_TYPES[row.cellCode].label,
+    proportion: row,
+    percentText: formatPercentValue(row.percent),
+    intervalText: formatInterval(row.interval),
+    concentrationText: row.concentration === null ? '' : formatTwoDecimals(row.concentration),
   };
 }
 
-function createCellRow(row: DifferentialRow): ReportRow {
-  return createRow('cell', row.cellCode, CELL_TYPES[row.cellCode].label, row, row.concentration);
+function createGroupRow(subtotal: DifferentialGroup): ReportRow {
+  const { group } = subtotal;
+  return {
+    type: 'group',
+    group,
+    code: group,
+    label: `${MARROW_GROUP_LABELS[group]} ${group === 'other' ? 'cells' : 'series'}`,
+    proportion: subtotal,
+    percentText: formatPercentValue(subtotal.percent),
+    intervalText: formatInterval(subtotal.interval),
+    concentrationText: '',
+  };
 }
 
 export function listReportRows({ differential }: Report): ReportRow[] {
-  if (!differential.marrow) return differential.rows.map(createCellRow);
-  return differential.marrow.groups.flatMap((group) => {
-    const noun = group.group === 'other' ? 'cells' : 'series';
-    const label = `${MARROW_GROUP_LABELS[group.group]} ${noun}`;
-    return [createRow('group', group.group, label, group, null), ...group.rows.map(createCellRow)];
-  });
+  if (!differential.marrow) return differential.rows.map((row) => createCellRow(row, null));
+  return differential.marrow.groups.flatMap((subtotal) => [
+    createGroupRow(subtotal),
+    ...subtotal.rows.map((row) => createCellRow(row, subtotal.group)),
+  ]);
 }

@@ -1,8 +1,8 @@
 const TAIL_PROBABILITY = 0.025;
 const NORMAL_QUANTILE = 1.96;
-/** Convergence is quadratic, so the error after a step this small is near its square. */
-const STEP_TOLERANCE = 1e-7;
-const TERM_TOLERANCE = 1e-12;
+/** Convergence is quadratic, so the step that corrects a residual this small leaves its square. */
+const RESIDUAL_TOLERANCE = 3e-4;
+const TERM_TOLERANCE = 1e-9;
 
 const logFactorials = [0];
 
@@ -45,13 +45,13 @@ export function getLowerBinomialLimit(count: number, total: number): number {
   const logCoefficient =
     getLogFactorial(total) - getLogFactorial(count) - getLogFactorial(total - count);
   let probability = estimateLowerLimit(count, total);
-  let step = Infinity;
-  while (Math.abs(step) > STEP_TOLERANCE) {
+  let residual = Infinity;
+  while (Math.abs(residual) > RESIDUAL_TOLERANCE) {
     const tailRatio = getTailRatio(count, total, probability);
     const logMass =
       logCoefficient + count * Math.log(probability) + (total - count) * Math.log1p(-probability);
-    step = ((Math.log(TAIL_PROBABILITY / tailRatio) - logMass) * tailRatio) / count;
-    probability *= Math.exp(step);
+    residual = Math.log(TAIL_PROBABILITY / tailRatio) - logMass;
+    probability *= Math.exp((residual * tailRatio) / count);
   }
   return probability;
 }

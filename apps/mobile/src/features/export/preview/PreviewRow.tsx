@@ -1,6 +1,7 @@
+import { View } from 'react-native';
 import { PreviewText } from './PreviewText';
 import { Row } from '@/components';
-import { createThemedStyles, spacing } from '@/theme';
+import { createThemedStyles, radii, spacing } from '@/theme';
 
 interface PreviewRowProps {
   label: string;
@@ -8,15 +9,22 @@ interface PreviewRowProps {
   values: readonly (string | number | undefined)[];
   columnWidths: readonly number[];
   isHeading?: boolean;
+  /** Drawn below the label. `fraction` is its share of the label column's width. */
+  bar?: { fraction: number; color: string };
 }
 
-export function PreviewRow({ label, values, columnWidths, isHeading }: PreviewRowProps) {
+export function PreviewRow({ label, values, columnWidths, isHeading, bar }: PreviewRowProps) {
   const styles = useThemedStyles();
   return (
     <Row accessible gap="xs" style={[styles.row, isHeading && styles.heading]}>
-      <PreviewText isStrong={isHeading} style={styles.label}>
-        {label}
-      </PreviewText>
+      <View style={styles.label}>
+        <PreviewText isStrong={isHeading}>{label}</PreviewText>
+        {bar && (
+          <View
+            style={[styles.bar, { width: `${bar.fraction * 100}%`, backgroundColor: bar.color }]}
+          />
+        )}
+      </View>
       {columnWidths.map((width, index) => (
         <PreviewText key={index} isStrong={isHeading} style={[styles.value, { width }]}>
           {values[index]}
@@ -29,6 +37,7 @@ export function PreviewRow({ label, values, columnWidths, isHeading }: PreviewRo
 const useThemedStyles = createThemedStyles(({ colors }) => ({
   row: { padding: spacing.xs, borderBottomWidth: 1, borderColor: colors.hairline },
   heading: { backgroundColor: colors.background },
-  label: { flex: 1 },
+  label: { flex: 1, gap: 2 },
+  bar: { height: 4, borderRadius: radii.pill },
   value: { textAlign: 'right' },
 }));

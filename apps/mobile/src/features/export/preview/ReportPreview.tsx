@@ -11,11 +11,24 @@ import {
   NOTES_HEADING,
   type Report,
 } from '@cytally/domain';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { PreviewText } from './PreviewText';
 import { ReportPreviewTable } from './ReportPreviewTable';
 import { Row } from '@/components';
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createThemedStyles, spacing } from '@/theme';
+
+function LabeledLine({ label, children }: { label: string; children: ReactNode }) {
+  const styles = useThemedStyles();
+  return (
+    <Row accessible style={styles.line}>
+      <PreviewText color="neutral" style={styles.lineLabel}>
+        {label}
+      </PreviewText>
+      <PreviewText style={styles.lineValue}>{children}</PreviewText>
+    </Row>
+  );
+}
 
 function TextSection({ heading, paragraphs }: { heading: string; paragraphs: string[] }) {
   const styles = useThemedStyles();
@@ -47,12 +60,9 @@ export function ReportPreview({ report }: { report: Report }) {
           {report.label}
         </PreviewText>
         {listReportDetails(report).map(({ label, value }) => (
-          <Row key={label} style={styles.detail}>
-            <PreviewText color="neutral" style={styles.detailLabel}>
-              {label}
-            </PreviewText>
-            <PreviewText style={styles.detailValue}>{value}</PreviewText>
-          </Row>
+          <LabeledLine key={label} label={label}>
+            {value}
+          </LabeledLine>
         ))}
         {listReportMarks(report).map((mark) => (
           <PreviewText key={mark} isStrong color="warning">
@@ -60,17 +70,14 @@ export function ReportPreview({ report }: { report: Report }) {
           </PreviewText>
         ))}
       </View>
-      <Row isWrapping style={styles.figures}>
+      <View style={styles.figures}>
         {listReportFigures(report).map((figure) => (
-          <View key={figure.label} accessible style={styles.figure}>
-            <PreviewText color="neutral">{figure.label}</PreviewText>
-            <PreviewText variant="body" isStrong>
-              {figure.value}
-            </PreviewText>
-            <PreviewText color="neutral">{getFigureCaption(figure)}</PreviewText>
-          </View>
+          <LabeledLine key={figure.label} label={figure.label}>
+            <PreviewText isStrong>{figure.value}</PreviewText>
+            <PreviewText color="neutral">{`  ${getFigureCaption(figure)}`}</PreviewText>
+          </LabeledLine>
         ))}
-      </Row>
+      </View>
       <ReportPreviewTable report={report} />
       {listReportNotices(report).map((notice) => (
         <PreviewText key={notice} isStrong>
@@ -97,14 +104,14 @@ const useThemedStyles = createThemedStyles(({ colors }) => ({
   page: { gap: spacing.md, padding: spacing.md },
   title: { paddingBottom: spacing.sm, borderBottomWidth: 2, borderColor: colors.accent },
   lines: { gap: spacing.xs },
-  detail: { alignItems: 'flex-start' },
-  detailLabel: { width: 76 },
-  detailValue: { flex: 1 },
+  line: { alignItems: 'flex-start' },
+  lineLabel: { width: 112 },
+  lineValue: { flex: 1 },
   figures: {
-    alignItems: 'flex-start',
-    padding: spacing.sm,
-    borderRadius: radii.badge,
+    gap: spacing.xs,
+    marginHorizontal: -spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     backgroundColor: colors.background,
   },
-  figure: { flexGrow: 1, flexBasis: '30%' },
 }));
