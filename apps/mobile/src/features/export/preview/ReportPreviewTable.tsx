@@ -3,14 +3,37 @@ import { View } from 'react-native';
 import { PreviewRow } from './PreviewRow';
 import { useTheme } from '@/theme';
 
-/** Count, percentage, interval and absolute count. */
-const COLUMN_WIDTHS = [42, 38, 74, 48];
+interface ValueColumn {
+  heading: string;
+  width: number;
+  getText: (row: ReportRow) => string | number;
+}
+
+const COUNT_COLUMN: ValueColumn = {
+  heading: 'Count',
+  width: 42,
+  getText: (row) => row.proportion.count,
+};
+
+const RELATIVE_COLUMNS: ValueColumn[] = [
+  COUNT_COLUMN,
+  { heading: '%', width: 38, getText: (row) => row.percentText },
+  { heading: '95% CI', width: 74, getText: (row) => row.intervalText },
+];
+
+/** A phone has no room for a fourth column, so the interval goes below the percentage. */
+const ABSOLUTE_COLUMNS: ValueColumn[] = [
+  COUNT_COLUMN,
+  { heading: '%\n95% CI', width: 74, getText: (row) => `${row.percentText}\n${row.intervalText}` },
+  { heading: CONCENTRATION_UNIT, width: 48, getText: (row) => row.concentrationText },
+];
 
 export function ReportPreviewTable({ report }: { report: Report }) {
   const { colors, groupColors } = useTheme();
   const { rows, total, concentrations } = report.differential;
   const highestCount = Math.max(1, ...rows.map((row) => row.count));
-  const columnWidths = concentrations ? COLUMN_WIDTHS : COLUMN_WIDTHS.slice(0, -1);
+  const columns = concentrations ? ABSOLUTE_COLUMNS : RELATIVE_COLUMNS;
+  const columnWidths = columns.map((column) => column.width);
 
   function getBar({ type, group, proportion }: ReportRow) {
     if (type === 'group') return undefined;
@@ -25,7 +48,7 @@ export function ReportPreviewTable({ report }: { report: Report }) {
       <PreviewRow
         isHeading
         label="Cell"
-        values={['Count', '%', '95% CI', CONCENTRATION_UNIT]}
+        values={columns.map((column) => column.heading)}
         columnWidths={columnWidths}
       />
       {listReportRows(report).map((row) => (
@@ -34,7 +57,7 @@ export function ReportPreviewTable({ report }: { report: Report }) {
           isHeading={row.type === 'group'}
           label={row.label}
           bar={getBar(row)}
-          values={[row.proportion.count, row.percentText, row.intervalText, row.concentrationText]}
+          values={columns.map((column) => column.getText(row))}
           columnWidths={columnWidths}
         />
       ))}
