@@ -28,14 +28,12 @@ export function createUniqueEmail(): string {
 /** Writes the account document of a new user, and returns the user ID. */
 export async function createActiveUser(firestore: Firestore, fields: object = {}): Promise<string> {
   const userId = randomUUID();
-  await firestore
-    .doc(`users/${userId}`)
-    .set({
-      status: 'active',
-      createdAt: Date.now(),
-      email: createUniqueEmail(),
-      emailHmac: randomUUID(),
-      ...fields,
-    });
+  await firestore.doc(`users/${userId}`).set({
+    status: 'active',
+    createdAt: Date.now(),
+    email: createUniqueEmail(),
+    emailHmac: randomUUID(),
+    ...fields,
+  });
   return userId;
 }
