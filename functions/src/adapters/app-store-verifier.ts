@@ -1,6 +1,7 @@
 import jwt from 'jsonwebtoken';
 import * as z from 'zod';
 import type { ReceiptVerifier, StorePurchase } from '../credits/verifiers';
+import { privateKeySchema } from './private-key';
 import { createStatusError, sendStoreRequest, type StoreResponse } from './store-request';
 
 const API_NAME = 'App Store Server API';
@@ -17,7 +18,7 @@ export const appStoreSettingsSchema = z.object({
   issuerId: z.string().min(1),
   keyId: z.string().min(1),
   /** The text of the In-App Purchase key's .p8 file. */
-  privateKey: z.string().includes('PRIVATE KEY'),
+  privateKey: privateKeySchema,
   sandboxUserIds: z.array(z.string()).default([]),
 });
 type AppStoreSettings = z.infer<typeof appStoreSettingsSchema>;

@@ -1,6 +1,7 @@
 import jwt from 'jsonwebtoken';
 import * as z from 'zod';
 import type { ReceiptVerifier } from '../credits/verifiers';
+import { privateKeySchema } from './private-key';
 import { createStatusError, sendStoreRequest, type StoreResponse } from './store-request';
 
 const API_NAME = 'Google Play Developer API';
@@ -21,7 +22,7 @@ export const googlePlaySettingsSchema = z.object({
   packageName: z.string().min(1),
   /** `client_email` and `private_key` of the service account's key file. */
   clientEmail: z.email(),
-  privateKey: z.string().includes('PRIVATE KEY'),
+  privateKey: privateKeySchema,
   sandboxUserIds: z.array(z.string()).default([]),
 });
 type GooglePlaySettings = z.infer<typeof googlePlaySettingsSchema>;

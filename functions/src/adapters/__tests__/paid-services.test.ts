@@ -1,9 +1,20 @@
+import { generateKeyPairSync } from 'node:crypto';
 import * as logger from 'firebase-functions/logger';
 import { getInsightModel, getReceiptVerifier } from '../paid-services';
 
 jest.mock('firebase-functions/logger');
 
 const MODEL_SETTINGS = { baseUrl: 'https://127.0.0.1/v1', model: 'test-model', apiKey: 'test-key' };
+const APP_STORE_SETTINGS = {
+  bundleId: 'org.example.cytally',
+  issuerId: 'test-issuer',
+  keyId: 'TESTKEY123',
+  privateKey: generateKeyPairSync('ec', { namedCurve: 'P-256' }).privateKey.export({
+    type: 'pkcs8',
+    format: 'pem',
+  }),
+  sandboxUserIds: ['reviewer'],
+};
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -28,17 +39,19 @@ it('builds the configured model', () => {
 });
 
 it('configures one store without the other', () => {
-  process.env.GOOGLE_PLAY_SETTINGS = JSON.stringify({
-    packageName: 'org.example.cytally',
-    clientEmail: 'verifier@project.example',
-    privateKey: 'test PRIVATE KEY',
-    sandboxUserIds: ['reviewer'],
-  });
+  process.env.APP_STORE_SETTINGS = JSON.stringify(APP_STORE_SETTINGS);
 
   expect([getReceiptVerifier('app-store'), getReceiptVerifier('google-play')]).toMatchObject([
-    null,
     { sandboxUserIds: ['reviewer'] },
+    null,
   ]);
+});
+
+it('turns off a store whose private key is truncated, before anyone can pay', () => {
+  const privateKey = APP_STORE_SETTINGS.privateKey.slice(0, 80);
+  process.env.APP_STORE_SETTINGS = JSON.stringify({ ...APP_STORE_SETTINGS, privateKey });
+
+  expect(getReceiptVerifier('app-store')).toBeNull();
 });
 
 it.each([
