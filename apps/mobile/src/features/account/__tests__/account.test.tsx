@@ -9,6 +9,7 @@ import { RefusalError } from '@/services/backend';
 
 const USER = { id: 'first', email: 'first@lab.example' };
 const SHEET_ANIMATION_MS = 500;
+const PERSIST_THROTTLE_MS = 2000;
 
 const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
 
@@ -201,6 +202,17 @@ describe('Settings', () => {
     await signOut();
 
     expect(screen.queryByTestId('resume-draft')).toBeNull();
+  });
+
+  test('sign-out removes the user’s cached server data from storage', async () => {
+    const { storage } = await renderApp({ user: USER });
+    await advanceTime(PERSIST_THROTTLE_MS);
+    expect(storage.values.get('query-cache')).toContain('["first","balance"]');
+
+    await signOut();
+    await advanceTime(PERSIST_THROTTLE_MS);
+
+    expect(storage.values.get('query-cache')).not.toContain('first');
   });
 
   test('deletion is disabled offline', async () => {

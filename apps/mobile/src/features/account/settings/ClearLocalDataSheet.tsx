@@ -10,9 +10,9 @@ import { useServices } from '@/services/services';
 import { useCases, useUser } from '@/stores/store-hooks';
 
 const SIGNED_OUT_MESSAGE =
-  'This removes the cases and unfinished counts that you can see on this device. Those of signed-out accounts stay.';
+  'Removes the cases and unfinished counts that you can see on this device.';
 const SIGNED_IN_MESSAGE =
-  'This removes the cases, unfinished counts and insights that you can see on this device. Nothing is deleted from your account, so synced cases download again.';
+  'Removes your cases, unfinished counts and insights from this device. Synced ones download again.';
 
 export function ClearLocalDataSheet({ isVisible, onClose }: AccountSheetProps) {
   const user = useUser();
@@ -55,8 +55,7 @@ export function ClearLocalDataSheet({ isVisible, onClose }: AccountSheetProps) {
       {unsyncedCount > 0 && (
         <Notice
           tone="warning"
-          title={`${formatCaseCount(unsyncedCount)} saved only on this device`}
-          message="What isn’t synced is lost for good. Export it first to keep a copy."
+          message={`${formatCaseCount(unsyncedCount)} saved only here will be lost for good.`}
         />
       )}
       <CasesCsvExport />
