@@ -1,10 +1,7 @@
 import { once } from 'node:events';
 import { generateInsightResponseSchema } from '@cytally/domain';
 import { generateInsight } from '../../functions/src/insights/generate-insight';
-import {
-  failExpiredInsights,
-  removeCaseInsights,
-} from '../../functions/src/insights/insight-cleanup';
+import { failExpiredInsights } from '../../functions/src/insights/insight-cleanup';
 import { InsightModelError } from '../../functions/src/insights/insight-model';
 import { MODEL_ANSWER } from '../fixtures/chat-completions';
 import {
