@@ -25,7 +25,7 @@ interface CounterViewProps {
 }
 
 /** The share of a short window's width that the controls take in the header. */
-const HEADER_CONTROLS_WIDTH_RATIO = 0.42;
+const HEADER_CONTROLS_WIDTH_RATIO = 0.44;
 
 function KeepAwake() {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
