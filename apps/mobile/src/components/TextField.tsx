@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Icon, type IconGlyph } from './Icon';
+import { limitText } from './limit-text';
 import { Row } from './Row';
 import { MAX_FONT_SCALE, Text } from './Text';
 import { useAnnouncement } from './use-announcement';
@@ -29,6 +30,7 @@ export function TextField({
   icon,
   trailing,
   style,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
@@ -68,6 +70,9 @@ export function TextField({
           keyboardAppearance={theme.name}
           {...inputProps}
           style={[styles.input, multiline && styles.multiline, style]}
+          onChangeText={(text) =>
+            onChangeText?.(maxLength === undefined ? text : limitText(text, maxLength))
+          }
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -52,7 +52,7 @@ export function SetupScreen() {
             variant="plain"
             isCompact
             maxFontScale={1.2}
-            onPress={() => router.push(`/guide?panel=${panel}`)}
+            onPress={() => router.navigate(`/guide?panel=${panel}`)}
           />
         ),
       }}

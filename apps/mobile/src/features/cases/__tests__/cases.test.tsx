@@ -1,5 +1,5 @@
 import { getTotalText, tapTile } from '@test/app/counter';
-import { advanceTime, renderApp } from '@test/app/render-app';
+import { advanceTime, renderApp, restartApp } from '@test/app/render-app';
 import { createMemoryStorage } from '@test/fakes/memory-storage';
 import { buildCaseRecord, buildDraft } from '@test/fixtures/cases';
 import { buildStorageEntries } from '@test/fixtures/device-state';
@@ -48,6 +48,18 @@ describe('Setup', () => {
     await pressButton('Start');
 
     expect(screen.getByText('H27-20931 · Blood · 6-cell')).toBeOnTheScreen();
+  });
+
+  test('a count whose identifier was composed past the limit reopens after a restart', async () => {
+    const services = await renderApp({ url: '/setup' });
+    fireEvent.changeText(screen.getByTestId('identifier-input'), 'あ'.repeat(41));
+    await pressButton('Start');
+    tapTile('band');
+    await advanceTime();
+
+    await restartApp(services);
+
+    expect(screen.getByText('あ'.repeat(40))).toBeOnTheScreen();
   });
 });
 
@@ -171,6 +183,30 @@ describe('Case Detail', () => {
 
     expect(screen.getByText('H27-20931 · Blood · 12-cell')).toBeOnTheScreen();
     expect(getTotalText()).toHaveTextContent('0');
+  });
+
+  test('a double tap on Duplicate starts one count', async () => {
+    const { storage } = await openCaseDetail();
+    const duplicateRow = screen.getByRole('button', { name: /^Duplicate as a new count/ });
+
+    fireEvent.press(duplicateRow);
+    fireEvent.press(duplicateRow);
+    await advanceTime();
+
+    expect([...storage.values.keys()].filter((key) => key.startsWith('draft:'))).toHaveLength(1);
+  });
+
+  test('deleting a case leaves its screen without showing the not-found state', async () => {
+    const record = buildCaseRecord();
+    const onCommit = jest.fn();
+    await renderApp({ cases: [record], url: `/cases/${record.content.id}`, onCommit });
+    await pressButton('Delete case');
+    onCommit.mockClear().mockImplementation(() => screen.queryByText('Case not found') !== null);
+
+    await pressButton('Delete');
+
+    expect(onCommit).not.toHaveReturnedWith(true);
+    expect(screen.getByTestId('new-count')).toBeOnTheScreen();
   });
 
   test('a case is deleted only after confirmation', async () => {

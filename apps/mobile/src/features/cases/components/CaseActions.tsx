@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Play from 'lucide-react-native/icons/play';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import { ConfirmationSheet, ListGroup, ListRow, navigateBack, useToast } from '@/components';
+import { ConfirmationSheet, ListGroup, ListRow, useToast } from '@/components';
 import type { CaseEntry } from '@/stores/case-store';
 import { useStores } from '@/stores/store-hooks';
 
@@ -13,6 +13,7 @@ interface CaseActionsProps {
 
 export function CaseActions({ entry }: CaseActionsProps) {
   const { caseActions } = useStores();
+  const navigation = useNavigation();
   const showToast = useToast();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const { savedCase, record } = entry;
@@ -22,9 +23,15 @@ export function CaseActions({ entry }: CaseActionsProps) {
     router.navigate(`/count/${savedCase.id}`);
   }
 
+  function duplicateCase() {
+    // The second tap of a double tap would open another Counter on top of the first.
+    if (navigation.isFocused()) router.navigate(`/count/${caseActions.startCount(savedCase)}`);
+  }
+
   async function deleteCase() {
     setIsConfirmingDelete(false);
-    navigateBack();
+    // `router.back` runs after the next render, which would show "Case not found" on this screen.
+    navigation.goBack();
     await caseActions.deleteCase(record);
     showToast('Case deleted');
   }
@@ -42,7 +49,7 @@ export function CaseActions({ entry }: CaseActionsProps) {
           icon={CopyPlus}
           title="Duplicate as a new count"
           subtitle="Same setup and identifier, from zero"
-          onPress={() => router.navigate(`/count/${caseActions.startCount(savedCase)}`)}
+          onPress={duplicateCase}
         />
         <ListRow
           icon={Trash2}

@@ -1,6 +1,5 @@
 import { TEXT_LIMITS } from '@cytally/domain';
 import { Controller } from 'react-hook-form';
-import { limitText } from './limit-text';
 import type { CaseForm } from './use-case-form';
 import { TextField, type TextFieldProps } from '@/components';
 
@@ -11,7 +10,6 @@ export interface LimitedFieldProps extends Omit<TextFieldProps, 'value' | 'ref'>
 
 /** A text field of the case, with its length limit and character count. */
 export function LimitedField({ form, name, ...fieldProps }: LimitedFieldProps) {
-  const maxLength = TEXT_LIMITS[name];
   return (
     <Controller
       control={form.control}
@@ -20,9 +18,9 @@ export function LimitedField({ form, name, ...fieldProps }: LimitedFieldProps) {
         <TextField
           ref={ref}
           value={value}
-          maxLength={maxLength}
+          maxLength={TEXT_LIMITS[name]}
           hasCharacterCount
-          onChangeText={(text) => onChange(limitText(text, maxLength))}
+          onChangeText={onChange}
           {...fieldProps}
         />
       )}

@@ -6,7 +6,6 @@ import {
   parseWbcInput,
 } from '@cytally/domain';
 import { useController, useWatch } from 'react-hook-form';
-import { limitText } from './limit-text';
 import type { CaseForm } from './use-case-form';
 import { Button, Notice, SegmentedControl, Text, TextField } from '@/components';
 
@@ -44,7 +43,7 @@ export function WbcField({ form, nrbcCount }: WbcFieldProps) {
 
   function changeText(text: string): void {
     if (isConfirmed) setValue('isWbcConfirmed', false);
-    onChange(limitText(text, MAX_WBC_TEXT_LENGTH));
+    onChange(text);
   }
 
   return (
