@@ -119,6 +119,17 @@ test('a pull pages through cases with one timestamp, and the next pull lists non
   expect(phone.engine.status.getState().pullFailure).toBeNull();
 });
 
+test('a full batch of new cases is created without a transaction', async () => {
+  const phone = await connectDevice(createUniqueEmail());
+  for (let index = 0; index < 10; index++) await phone.createCase('New');
+  const runTransaction = jest.spyOn(phone.remote, 'runTransaction');
+
+  await phone.engine.requestSync();
+
+  expect((await admin.collection(`users/${phone.user.id}/cases`).get()).size).toBe(10);
+  expect(runTransaction).not.toHaveBeenCalled();
+});
+
 test('a case that the rules deny is rejected alone', async () => {
   const phone = await connectDevice(createUniqueEmail());
   const invalidRecord = buildOwnedRecord(phone.user.id, 'pending', { mode: 'marrow' });

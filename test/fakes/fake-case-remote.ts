@@ -103,6 +103,8 @@ export function createFakeCaseRemote(server = createFakeCaseServer()) {
       await passStep('response');
       return result;
     },
+    createCases: (userId, documents) =>
+      remote.runTransaction(userId, async ({ setCase }) => documents.forEach(setCase)),
     getCase: (userId, caseId) => read(() => server.getCases(userId).get(caseId) ?? null),
     getLatestCase: (userId) => read(() => server.listSince(userId, 0).at(-1) ?? null),
     listCases: (userId, { sinceMicros, after, pageSize }) =>

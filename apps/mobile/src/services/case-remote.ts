@@ -52,6 +52,8 @@ export interface CaseRemote {
     userId: string,
     update: (transaction: CaseTransaction) => Promise<Result>,
   ): Promise<Result>;
+  /** Writes all of the documents or none. The rules deny it if one of the cases exists already. */
+  createCases(userId: string, documents: readonly CaseDocument[]): Promise<void>;
   getCase(userId: string, caseId: string): Promise<RemoteCase | null>;
   /** The case that was written last. */
   getLatestCase(userId: string): Promise<RemoteCase | null>;

@@ -1,4 +1,4 @@
-import { flattenCaseDocument } from '@cytally/domain';
+import { flattenCaseDocument, type CaseDocument } from '@cytally/domain';
 import { FirebaseError } from 'firebase/app';
 import {
   collection,
@@ -17,6 +17,7 @@ import {
   sum,
   Timestamp,
   where,
+  writeBatch,
   type CollectionReference,
   type DocumentSnapshot,
 } from 'firebase/firestore/lite';
@@ -60,6 +61,10 @@ function toRemoteCase(snapshot: DocumentSnapshot): RemoteCase {
   return { caseId: snapshot.id, syncedAtMicros, fields: snapshot.data() };
 }
 
+function toFields(document: CaseDocument) {
+  return { ...flattenCaseDocument(document), syncedAt: serverTimestamp() };
+}
+
 function queryWrittenSince(cases: CollectionReference, sinceMicros: number) {
   return query(cases, where('syncedAt', '>=', toTimestamp(sinceMicros)));
 }
@@ -96,8 +101,7 @@ export function createFirebaseCases({ auth, firestore }: FirebaseClient): CaseRe
                   return snapshot.exists() ? toRemoteCase(snapshot) : null;
                 },
                 setCase(document) {
-                  const fields = { ...flattenCaseDocument(document), syncedAt: serverTimestamp() };
-                  transaction.set(doc(cases, document.content.id), fields);
+                  transaction.set(doc(cases, document.content.id), toFields(document));
                 },
               });
               isCommitting = true;
@@ -112,6 +116,13 @@ export function createFirebaseCases({ auth, firestore }: FirebaseClient): CaseRe
         throw isWriteDenied ? new CaseRemoteError('rejected', { cause: error }) : error;
       }
     },
+    createCases: (userId, documents) =>
+      sendRequest(userId, (cases) => {
+        const batch = writeBatch(firestore);
+        for (const document of documents)
+          batch.set(doc(cases, document.content.id), toFields(document));
+        return batch.commit();
+      }),
     getCase: (userId, caseId) =>
       sendRequest(userId, async (cases) => {
         const snapshot = await getDoc(doc(cases, caseId));

@@ -48,6 +48,20 @@ describe('uploads', () => {
     expect([phone.listNotes(), phone.listOverwrittenNotes()]).toEqual([['Second'], []]);
   });
 
+  test('new cases whose shared response was lost are not written twice after a restart', async () => {
+    const phone = await connectDevice();
+    await phone.createCase('First');
+    await phone.createCase('Second');
+    dropNextResponse(phone);
+    await syncInOrder(phone);
+    const restartedPhone = await connectDevice(phone.server, { storage: phone.storage });
+    await syncInOrder(restartedPhone);
+    expect([...restartedPhone.stores.cases.getState().records.values()]).toMatchObject([
+      { syncState: 'synced', baseRevision: 1 },
+      { syncState: 'synced', baseRevision: 1 },
+    ]);
+  });
+
   test('a working copy opened before the first upload makes no conflict', async () => {
     const phone = await connectDevice();
     const caseId = await phone.createCase('First');

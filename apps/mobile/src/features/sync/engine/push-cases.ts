@@ -1,10 +1,11 @@
 import { createSyncedRecord, getEditId, isRetryDue, type CaseRecord } from '@cytally/domain';
 import type { SyncSession } from './sync-session';
 import { getUploadFailure, isCaseRefusal } from './sync-status';
-import { runUploadTransaction, type UploadResult } from './upload-transaction';
+import { uploadRecords } from './upload-records';
+import type { UploadResult } from './upload-transaction';
 
-/** The transactions of a batch run concurrently, and its results cause one store update. */
-export const UPLOAD_BATCH_SIZE = 10;
+/** The cases of a batch upload concurrently, and their results cause one store update. */
+const UPLOAD_BATCH_SIZE = 10;
 
 export function isPendingFor(record: CaseRecord, userId: string | null): boolean {
   return record.syncState === 'pending' && record.ownerId === userId;
@@ -66,11 +67,11 @@ export function pushBatch(
   return session.runExclusively(async () => {
     if (!session.isOpen()) return [];
     const { records } = session.stores.cases.getState();
-    const results = await Promise.all(
+    const results = await uploadRecords(
+      session,
       caseIds
         .flatMap((caseId) => records.get(caseId) ?? [])
-        .filter((record) => isPendingFor(record, session.userId))
-        .map((record) => runUploadTransaction(session, record)),
+        .filter((record) => isPendingFor(record, session.userId)),
     );
     if (!session.isOpen()) return [];
     updateFailures(session, results);

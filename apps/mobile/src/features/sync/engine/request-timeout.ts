@@ -1,6 +1,6 @@
 import { CaseRemoteError } from '@/services/case-remote';
 
-export const REQUEST_TIMEOUT_MS = 30_000;
+const REQUEST_TIMEOUT_MS = 30_000;
 
 /** Firestore Lite has no timeout and cannot cancel, so `request` may still complete afterwards. */
 export function limitRequestTime<Result>(request: Promise<Result>): Promise<Result> {

@@ -2,7 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { SyncEngine } from './sync-engine';
 import type { Stores } from '@/stores/load-stores';
 
-export const POLL_INTERVAL_MS = 30_000;
+const POLL_INTERVAL_MS = 30_000;
 
 /** Syncs now, and then whenever something may have changed. Returns the function that stops it. */
 export function startSyncTriggers(engine: SyncEngine, { account, cases }: Stores): () => void {
