@@ -27,5 +27,5 @@ export function CounterControls({ style }: CounterControlsProps) {
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', gap: TILE_GAP },
-  control: { flex: 1 },
+  control: { width: '50%', flexShrink: 1 },
 });

@@ -90,5 +90,5 @@ export function TargetSheet({ onFinish }: TargetSheetProps) {
 }
 
 const styles = StyleSheet.create({
-  secondaryAction: { flex: 1, minHeight: sizes.control },
+  secondaryAction: { width: '50%', flexShrink: 1, minHeight: sizes.control },
 });
