@@ -1,6 +1,6 @@
-import type { AccountStore } from '@/stores/account-store';
 import type { BalanceCache } from './balance-query';
 import type { CreditService } from '@/services/credit-service';
+import type { AccountStore } from '@/stores/account-store';
 import type { Tone } from '@/theme';
 
 /** What the exchange of a reward or a purchase for credits needs. */
