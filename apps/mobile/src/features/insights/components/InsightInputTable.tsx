@@ -11,10 +11,10 @@ import {
 import { Card } from '@/components';
 import {
   describeProportion,
+  ProportionHeader,
   ProportionValues,
   TableRow,
   TableText,
-  TableValue,
 } from '@/features/results/table/TableRow';
 
 function ProportionRow({ label, proportion }: { label: string; proportion: Proportion }) {
@@ -43,17 +43,7 @@ export function InsightInputTable({ input }: { input: InsightInput }) {
   const { mode, total, cells, nrbc, marrow } = input;
   return (
     <Card isFlush testID="insight-input">
-      <TableRow variant="header" name={<TableText isStrong>{SPECIMEN_LABELS[mode]}</TableText>}>
-        <TableValue column="count" color="neutral">
-          Count
-        </TableValue>
-        <TableValue column="percent" color="neutral">
-          %
-        </TableValue>
-        <TableValue column="interval" color="neutral">
-          95% CI
-        </TableValue>
-      </TableRow>
+      <ProportionHeader title={SPECIMEN_LABELS[mode]} />
       {cells.map((cell) => (
         <ProportionRow
           key={cell.cellCode}

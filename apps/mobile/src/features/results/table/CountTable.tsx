@@ -12,10 +12,10 @@ import {
   CellName,
   describeProportion,
   MAX_TABLE_SCALE,
+  ProportionHeader,
   ProportionValues,
   TableRow,
   TableText,
-  TableValue,
 } from './TableRow';
 import { Card, GroupLabel, Row } from '@/components';
 
@@ -87,17 +87,7 @@ export function CountTable({ differential, target }: CountTableProps) {
   const { marrow, rows, total } = differential;
   return (
     <Card isFlush>
-      <TableRow variant="header" name={<TableText color="neutral">Cell</TableText>}>
-        <TableValue column="count" color="neutral">
-          Count
-        </TableValue>
-        <TableValue column="percent" color="neutral">
-          %
-        </TableValue>
-        <TableValue column="interval" color="neutral">
-          95% CI
-        </TableValue>
-      </TableRow>
+      <ProportionHeader title="Cell" />
       {marrow
         ? marrow.groups.map((group) => <GroupRows key={group.group} group={group} />)
         : rows.map((row) => <CellRow key={row.cellCode} row={row} />)}

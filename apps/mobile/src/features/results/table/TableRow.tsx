@@ -77,6 +77,22 @@ export function CellName({ cellCode, label, detail }: CellNameProps) {
   );
 }
 
+export function ProportionHeader({ title }: { title: string }) {
+  return (
+    <TableRow variant="header" name={<TableText color="neutral">{title}</TableText>}>
+      <TableValue column="count" color="neutral">
+        Count
+      </TableValue>
+      <TableValue column="percent" color="neutral">
+        %
+      </TableValue>
+      <TableValue column="interval" color="neutral">
+        95% CI
+      </TableValue>
+    </TableRow>
+  );
+}
+
 export function ProportionValues({ count, percent, interval }: Proportion) {
   const color = count === 0 ? 'neutral' : 'primary';
   return (
