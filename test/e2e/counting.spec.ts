@@ -64,6 +64,15 @@ test('two fingers on one tile count two cells', async ({ page }) => {
   await expect(page.getByTestId('counter-total')).toHaveText('2');
 });
 
+test('a tap in the gap between two tiles counts the nearer one', async ({ page }) => {
+  await openCounter(page);
+  const box = await page.getByTestId('cell-tile-band').boundingBox();
+
+  await page.touchscreen.tap(box.x - 2, box.y + box.height / 2);
+
+  await expect(page.getByRole('button', { name: 'Band, 1' })).toBeVisible();
+});
+
 test('taps that go on past the target press nothing on the sheet', async ({ page }) => {
   await page.clock.install();
   await openCounter(page, { counts: { band: 99 } });

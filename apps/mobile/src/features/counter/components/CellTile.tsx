@@ -57,7 +57,7 @@ function TileIdentity({
 export function CellTile({ cellCode, panel, size }: CellTileProps) {
   const layout = getTileLayout(size);
   return (
-    <TileTouchArea cellCode={cellCode} style={size}>
+    <TileTouchArea cellCode={cellCode} size={size}>
       <TileSurface cellCode={cellCode}>
         <TileIdentity cellCode={cellCode} panel={panel} layout={layout} />
         <TileFigure

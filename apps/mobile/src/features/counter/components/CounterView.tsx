@@ -66,7 +66,7 @@ export function CounterView({ identifier, onFinish }: CounterViewProps) {
   return (
     <View style={styles.screen}>
       {!isPaused && <KeepAwake />}
-      <View aria-hidden={isTargetSheetOpen}>
+      <View aria-hidden={isTargetSheetOpen || correction !== null}>
         <View style={[styles.header, sideInsets, { paddingTop: insets.top }]}>
           <CounterHeader
             identifier={identifier}

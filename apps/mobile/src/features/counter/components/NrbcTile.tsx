@@ -2,20 +2,21 @@ import { CELL_TYPES, formatRate, getPercent, NRBC_UNITS } from '@cytally/domain'
 import { StyleSheet, View } from 'react-native';
 import { CellImage, Text } from '@/components';
 import { spacing } from '@/theme';
+import type { Size } from '../layout/counter-layout';
 import { CellKeyCap } from './CellKeyCap';
 import { LiveText } from './LiveText';
 import { TileSurface } from './TileSurface';
 import { TileTouchArea } from './TileTouchArea';
 
 interface NrbcTileProps {
-  height: number;
+  size: Size;
 }
 
-export function NrbcTile({ height }: NrbcTileProps) {
+export function NrbcTile({ size }: NrbcTileProps) {
   return (
-    <TileTouchArea cellCode="nrbc" style={{ height }}>
+    <TileTouchArea cellCode="nrbc" size={size}>
       <TileSurface cellCode="nrbc" style={styles.surface}>
-        <CellImage cellCode="nrbc" size={height - spacing.md} />
+        <CellImage cellCode="nrbc" size={size.height - spacing.md} />
         <View style={styles.texts}>
           <Text isStrong maxFontSizeMultiplier={1}>
             {CELL_TYPES.nrbc.label}

@@ -51,7 +51,7 @@ export function PausePanel({ onCorrect }: PausePanelProps) {
             <Chip
               label="Cell guide"
               icon={BookOpen}
-              onPress={() => router.push(`/guide?panel=${panel}`)}
+              onPress={() => router.navigate(`/guide?panel=${panel}`)}
             />
             {panel === 'std6' && (
               <Chip label="Widen to 12 cells" icon={Grid3x3} onPress={session.widenPanel} />

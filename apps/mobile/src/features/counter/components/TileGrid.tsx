@@ -41,7 +41,7 @@ function GroupSubtotal({ group }: { group: MarrowGroup }) {
 export const TileGrid = memo(function TileGrid({ panel, layout }: TileGridProps) {
   return (
     <View style={styles.grid}>
-      {layout.nrbcTileHeight !== null && <NrbcTile height={layout.nrbcTileHeight} />}
+      {layout.nrbcTileSize && <NrbcTile size={layout.nrbcTileSize} />}
       {layout.rows.map((row, rowIndex) => (
         <View key={rowIndex}>
           {row.group && <GroupSubtotal group={row.group} />}

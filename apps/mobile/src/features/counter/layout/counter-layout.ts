@@ -20,7 +20,7 @@ export interface Size {
 export interface CounterLayout {
   rows: readonly (TileRow & { tileSize: Size })[];
   /** Null in marrow, which has no NRBC tile. */
-  nrbcTileHeight: number | null;
+  nrbcTileSize: Size | null;
   /** Null when the window is too short for a bottom row; the controls are then in the header. */
   controlsHeight: number | null;
 }
@@ -32,22 +32,24 @@ export function getCounterLayout(panel: Panel, { width, height }: Size): Counter
   const isCompact = height < COMPACT_WINDOW_HEIGHT;
   const hasBottomRow = !isWide || height >= SHORT_WINDOW_HEIGHT;
   const controlsHeight = hasBottomRow ? (isCompact ? sizes.touchTarget : sizes.control) : null;
-  const nrbcTileHeight = panel === 'marrow' ? null : isCompact ? 52 : 64;
+  const gridWidth = width - 2 * GRID_PADDING;
+  const nrbcTileSize =
+    panel === 'marrow' ? null : { width: gridWidth, height: isCompact ? 52 : 64 };
 
   const groupCount = arrangement.filter((row) => row.group).length;
   const reservedHeight =
     HEADER_HEIGHT +
     2 * spacing.sm +
     (controlsHeight === null ? 0 : controlsHeight + CONTROLS_MARGIN) +
-    (nrbcTileHeight === null ? 0 : nrbcTileHeight + TILE_GAP) +
+    (nrbcTileSize === null ? 0 : nrbcTileSize.height + TILE_GAP) +
     groupCount * GROUP_HEADER_HEIGHT +
     (arrangement.length - 1) * TILE_GAP;
   const tileHeight = (height - reservedHeight) / arrangement.length;
 
   const rows = arrangement.map((row) => {
     const columnCount = row.cellCodes.length;
-    const tileWidth = (width - 2 * GRID_PADDING - (columnCount - 1) * TILE_GAP) / columnCount;
+    const tileWidth = (gridWidth - (columnCount - 1) * TILE_GAP) / columnCount;
     return { ...row, tileSize: { width: tileWidth, height: tileHeight } };
   });
-  return { rows, nrbcTileHeight, controlsHeight };
+  return { rows, nrbcTileSize, controlsHeight };
 }
