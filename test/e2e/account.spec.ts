@@ -68,7 +68,8 @@ test('after a deletion, a second device keeps its cases and uploads nothing', as
     async device({ id }) {
       await page.getByRole('button', { name: 'Request account deletion' }).click();
       await page.getByRole('button', { name: 'Delete account' }).click();
-      await expect(page.getByText('Your account has been deleted')).toBeVisible();
+      // Home, which stays mounted below Settings, has the same notice.
+      await expect(page.getByText('Your account has been deleted').last()).toBeVisible();
       return { cases: [buildPendingCase('H27-20932', id)] };
     },
   });
