@@ -2,6 +2,7 @@ import type { DoneInsight, SavedCase } from '@cytally/domain';
 import { useCallback, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { isBasedOnEarlierCount, selectCaseInsights, type CaseInsights } from './case-insights';
+import type { InsightEngine } from './insight-engine';
 import { useInsightContext } from './InsightProvider';
 import { useCases, useUser } from '@/stores/store-hooks';
 import { useIsOnline } from '@/stores/use-is-online';
@@ -31,6 +32,12 @@ export function useLatestInsight(
   return insight
     ? { insight, isBasedOnEarlierCount: isBasedOnEarlierCount(insight, savedCase) }
     : null;
+}
+
+/** False while the device is offline, and while the queue's requests get no response. */
+export function useIsConnected(queue: InsightEngine['queue']): boolean {
+  const isServerUnreachable = useStore(queue.status, (state) => state.isServerUnreachable);
+  return useIsOnline() && !isServerUnreachable;
 }
 
 /** Returns a function that removes a user's queued requests and insights from this device. */

@@ -108,8 +108,13 @@ export function createInsightQueue({
       const [request] = listOpenRequests(userId);
       const nextWork = runningInsight ?? request;
       if (!nextWork) break;
-      if (!runningInsight && request?.status === 'queued') await uploadRequestCase(request);
-      else if ((await callServer(userId, nextWork)) === 'retry') return 'retry';
+      if (!runningInsight && request?.status === 'queued') {
+        await uploadRequestCase(request);
+        continue;
+      }
+      const outcome = await callServer(userId, nextWork);
+      status.setState({ isServerUnreachable: false });
+      if (outcome === 'retry') return 'retry';
     }
     return 'done';
   }

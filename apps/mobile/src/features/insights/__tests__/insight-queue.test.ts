@@ -132,6 +132,24 @@ test('a lost response is retried with the same request ID', async () => {
   expect(repeats).toEqual([firstRequest]);
 });
 
+test('the server counts as reachable from its first response, while later requests run', async () => {
+  const device = await launchDevice();
+  await setOnline(false);
+  await device.requestInsight(firstCase);
+  await device.requestInsight(secondCase);
+  device.service.generateInsight
+    .mockRejectedValueOnce(new Error('functions/internal'))
+    .mockImplementationOnce(async (_userId, request) => buildResponse(request))
+    .mockReturnValueOnce(createDeferred().promise);
+  await setOnline(true);
+  expect(device.engine.queue.status.getState().isServerUnreachable).toBe(true);
+
+  await advanceTimers(2000);
+
+  expect(device.getInsights(secondCase).progress).toEqual({ status: 'running' });
+  expect(device.engine.queue.status.getState().isServerUnreachable).toBe(false);
+});
+
 test('a request in flight at an app kill is repeated with the same ID', async () => {
   const firstLaunch = await launchDevice();
   firstLaunch.service.generateInsight.mockReturnValue(createDeferred().promise);

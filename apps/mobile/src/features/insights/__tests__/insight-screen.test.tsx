@@ -146,6 +146,15 @@ describe('a request', () => {
     expect(screen.getByText(/you will not be charged twice/)).toBeOnTheScreen();
   });
 
+  test('that got no answer does not show as generating', async () => {
+    const { backend } = await openInsight();
+    backend.insights.generateInsight.mockRejectedValue(new Error('functions/internal'));
+
+    await pressButton('Generate · 1 credit');
+
+    expect(screen.getByTestId('generate-insight')).toHaveTextContent('Waiting for a connection');
+  });
+
   test('that is refused gives the cause', async () => {
     const { backend } = await openInsight();
     backend.insights.generateInsight.mockRejectedValue(new RefusalError('counts_changed'));

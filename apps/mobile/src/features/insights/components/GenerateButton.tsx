@@ -1,13 +1,11 @@
 import { INSIGHT_COST } from '@cytally/domain';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
-import type { InsightProgress } from '../case-insights';
 import { Button, ConfirmationSheet, Text } from '@/components';
 import { formatCreditCount } from '@/features/credits/format-credits';
 import { useIsOnline } from '@/stores/use-is-online';
 
 interface GenerateButtonProps {
-  progress: InsightProgress | null;
   /** True when the case already has an insight for its current count. */
   isRepeat: boolean;
   isLoading: boolean;
@@ -16,7 +14,7 @@ interface GenerateButtonProps {
 
 const COST = formatCreditCount(INSIGHT_COST);
 
-export function GenerateButton({ progress, isRepeat, isLoading, onGenerate }: GenerateButtonProps) {
+export function GenerateButton({ isRepeat, isLoading, onGenerate }: GenerateButtonProps) {
   const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -25,13 +23,6 @@ export function GenerateButton({ progress, isRepeat, isLoading, onGenerate }: Ge
     onGenerate();
   }
 
-  if (progress?.status === 'queued' || progress?.status === 'running') {
-    return isOnline ? (
-      <Button testID="generate-insight" label="Generating…" isBusy />
-    ) : (
-      <Button testID="generate-insight" label="Waiting for a connection" disabled />
-    );
-  }
   return (
     <>
       {!isOnline && (

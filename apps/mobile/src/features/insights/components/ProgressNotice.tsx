@@ -1,8 +1,8 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useStore } from 'zustand';
 import type { InsightProgress } from '../case-insights';
 import type { InsightEngine } from '../insight-engine';
+import { useIsConnected } from '../insight-hooks';
 import { FAILURE_MESSAGES, getRefusalMessage } from '../insight-messages';
 import { Button, Notice, useAnnouncement } from '@/components';
 import { useIsOnline } from '@/stores/use-is-online';
@@ -29,8 +29,7 @@ const PENDING_NOTICE = {
 
 export function ProgressNotice({ progress, queue }: ProgressNoticeProps) {
   const isOnline = useIsOnline();
-  const isServerUnreachable = useStore(queue.status, (state) => state.isServerUnreachable);
-  const isConnected = isOnline && !isServerUnreachable;
+  const isConnected = useIsConnected(queue);
   useAnnouncement(progress.status === 'queued' && !isConnected ? 'Insight pending' : null);
 
   function renderButton(label: string, onPress: () => void) {

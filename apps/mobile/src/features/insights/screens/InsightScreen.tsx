@@ -8,6 +8,7 @@ import { InsightDisclaimer } from '../components/InsightDisclaimer';
 import { InsightList } from '../components/InsightList';
 import { InsightPreview } from '../components/InsightPreview';
 import { InsightSkeleton } from '../components/InsightSkeleton';
+import { ProgressButton } from '../components/ProgressButton';
 import { ProgressNotice } from '../components/ProgressNotice';
 import { RequestDetails } from '../components/RequestDetails';
 import { useCaseInsights } from '../insight-hooks';
@@ -41,11 +42,11 @@ function CaseInsight({ entry }: { entry: CaseEntry }) {
   useAnnouncement(hasCurrentInsight && !progress ? 'Insight ready' : null);
 
   function renderFooter() {
+    if (engine && isInProgress(progress)) return <ProgressButton queue={engine.queue} />;
     // Nothing needs doing when the insight is up to date and another cannot be requested.
     if (blocker) return !hasCurrentInsight && <BlockerAction blocker={blocker} entry={entry} />;
     return (
       <GenerateButton
-        progress={progress}
         isRepeat={hasCurrentInsight}
         isLoading={!isStoreLoaded}
         onGenerate={() => userId && void engine?.queue.requestInsight(userId, savedCase)}
