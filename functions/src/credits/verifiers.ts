@@ -3,7 +3,8 @@ import type { VerifyPurchaseRequest } from '@cytally/domain';
 export interface RewardVerifier {
   /**
    * Returns the ad network's unique ID of the viewing that `rewardToken` stands for, or null
-   * unless `userId` watched it to the end. The ledger makes each ID single-use.
+   * unless `userId` watched it to the end. The ledger makes each ID single-use. Null is a final
+   * refusal; while the outcome is still unknown, reject, and the app repeats the claim.
    */
   verifyReward(claim: { rewardToken: string; userId: string }): Promise<string | null>;
 }
