@@ -33,7 +33,7 @@ const conflictErrorSchema = z.object({
   ]),
 });
 
-export type AccountDependencies = Pick<Dependencies, 'firestore' | 'getNow'>;
+export type LedgerDependencies = Pick<Dependencies, 'firestore' | 'getNow'>;
 
 /** One account's credits as they were read, and the writes to commit against that read. */
 export class AccountTransaction {
@@ -121,7 +121,7 @@ async function readCreditState(firestore: Firestore, userSnapshot: DocumentSnaps
  * own transactions would take locks, on which simultaneous requests time out.
  */
 export async function runAccountTransaction<Result>(
-  { firestore, getNow }: AccountDependencies,
+  { firestore, getNow }: LedgerDependencies,
   userId: string,
   operation: (transaction: AccountTransaction) => Result | Promise<Result>,
 ): Promise<Result> {

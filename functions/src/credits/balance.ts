@@ -11,11 +11,11 @@ import { requireUserId, type Caller } from '../active-user';
 import type { Dependencies } from '../dependencies';
 import {
   runAccountTransaction,
-  type AccountDependencies,
+  type LedgerDependencies,
   type AccountTransaction,
 } from './account-transaction';
 
-export type CreditDependencies = AccountDependencies &
+export type CreditDependencies = LedgerDependencies &
   Pick<Dependencies, 'getInsightModel' | 'getRewardVerifier' | 'getReceiptVerifier'>;
 
 /** Apple accepts only a UUID, so this is a digest of the user ID in the layout of version 4. */

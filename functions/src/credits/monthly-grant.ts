@@ -1,9 +1,9 @@
 import { applyMonthlyGrant, getUtcMonth } from '@cytally/domain';
-import { runAccountTransaction, type AccountDependencies } from './account-transaction';
+import { runAccountTransaction, type LedgerDependencies } from './account-transaction';
 import { ignoreInactiveAccount, processQueryPages } from './background-jobs';
 
 export function grantMonthlyCredits(
-  dependencies: AccountDependencies,
+  dependencies: LedgerDependencies,
   userId: string,
 ): Promise<void> {
   return runAccountTransaction(dependencies, userId, (transaction) => {
@@ -12,7 +12,7 @@ export function grantMonthlyCredits(
 }
 
 /** Reads only the accounts that are due, so a retry continues where an interrupted run ended. */
-export function grantMonthlyCreditsToAll(dependencies: AccountDependencies): Promise<void> {
+export function grantMonthlyCreditsToAll(dependencies: LedgerDependencies): Promise<void> {
   const dueUsers = dependencies.firestore
     .collection('users')
     .where('credits.grantMonth', '<', getUtcMonth(dependencies.getNow()));

@@ -3,7 +3,7 @@ import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { getUserReference } from '../active-user';
 import {
   runAccountTransaction,
-  type AccountDependencies,
+  type LedgerDependencies,
   type AccountTransaction,
 } from '../credits/account-transaction';
 import { ignoreInactiveAccount, processQueryPages } from '../credits/background-jobs';
@@ -11,7 +11,7 @@ import { enforceLease, readCaseCounts, readInsight, removeInsight } from './insi
 
 /** Reads the insight again inside a transaction, since it may have changed after the query. */
 async function updateInsight(
-  dependencies: AccountDependencies,
+  dependencies: LedgerDependencies,
   { ref }: QueryDocumentSnapshot,
   update: (transaction: AccountTransaction, insight: Insight) => Promise<unknown>,
 ): Promise<void> {
@@ -24,7 +24,7 @@ async function updateInsight(
 }
 
 /** Fails and refunds the insights whose function ended between the spend and the outcome. */
-export function failExpiredInsights(dependencies: AccountDependencies): Promise<void> {
+export function failExpiredInsights(dependencies: LedgerDependencies): Promise<void> {
   const expiredInsights = dependencies.firestore
     .collectionGroup('insights')
     .where('leaseExpiresAt', '<=', dependencies.getNow());
@@ -34,7 +34,7 @@ export function failExpiredInsights(dependencies: AccountDependencies): Promise<
 }
 
 export async function removeCaseInsights(
-  dependencies: AccountDependencies,
+  dependencies: LedgerDependencies,
   { userId, caseId }: { userId: string; caseId: string },
 ): Promise<void> {
   const insights = await getUserReference(dependencies.firestore, userId)
