@@ -18,7 +18,7 @@ function listServerNotes({ backend }) {
 }
 
 /** Starts with a pending edit that another device's edit, `gapMs` later, has beaten. */
-async function renderLosingEdit(gapMs: number) {
+async function renderLosingEdit(gapMs: number, onCommit?: () => void) {
   const record = buildOwnedRecord(user.id, 'pending', { identifier: 'H27-20931', notes: 'Mine' });
   const backend = createFakeBackend();
   const content = {
@@ -27,15 +27,22 @@ async function renderLosingEdit(gapMs: number) {
     updatedAt: record.content.updatedAt + gapMs,
   };
   backend.cases.server.putDocument(user.id, { content, revision: 1, editIds: ['theirs'] });
-  const services = await renderApp({ user, cases: [record], services: { backend } });
+  const services = await renderApp({ user, cases: [record], services: { backend }, onCommit });
   await advanceTime();
   return services;
 }
 
-async function openConflict() {
-  const services = await renderLosingEdit(1000);
+async function openConflict(onCommit?: () => void) {
+  const services = await renderLosingEdit(1000, onCommit);
   await pressButton(/Conflict copy/);
   await pressButton('Compare versions');
+  return services;
+}
+
+async function openOverwrittenVersion(onCommit?: () => void) {
+  const services = await renderLosingEdit(60_000, onCommit);
+  await pressButton(/Edit replaced/);
+  await pressButton('Compare and restore');
   return services;
 }
 
@@ -132,10 +139,26 @@ describe('an overwritten edit', () => {
   });
 
   test('Case Detail offers to restore it', async () => {
-    const services = await renderLosingEdit(60_000);
-    await pressButton(/Edit replaced/);
-    await pressButton('Compare and restore');
+    const services = await openOverwrittenVersion();
     await pressButton('Restore replaced version');
     expect(listServerNotes(services)).toEqual(['Mine']);
   });
+});
+
+test.each([
+  ['keeping a copy', openConflict, [/Keep both/]],
+  ['deleting a copy', openConflict, [/Delete the copy/, 'Delete copy']],
+  ['discarding a version', openOverwrittenVersion, ['Discard', 'Discard version']],
+])('%s leaves the screen without showing its empty state', async (_action, openScreen, buttons) => {
+  const emptyStatePattern = /Nothing to compare|Case not found|no longer kept/;
+  const onCommit = jest.fn();
+  await openScreen(onCommit);
+  onCommit
+    .mockClear()
+    .mockImplementation(() => screen.queryAllByText(emptyStatePattern).length > 0);
+
+  for (const name of buttons) await pressButton(name);
+
+  expect(onCommit).toHaveBeenCalled();
+  expect(onCommit).not.toHaveReturnedWith(true);
 });

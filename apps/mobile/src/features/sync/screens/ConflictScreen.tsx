@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation, type NativeStackNavigationProp } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Replace from 'lucide-react-native/icons/replace';
@@ -26,6 +26,8 @@ const TITLE = 'Compare versions';
 
 function ConflictResolution({ copy, originalId }: { copy: CaseEntry; originalId: string }) {
   const stores = useStores();
+  // `router` acts after the next render, which would show this screen without its conflict.
+  const navigation = useNavigation<NativeStackNavigationProp<Record<string, undefined>>>();
   const showToast = useToast();
   const original = useCaseEntry(originalId);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
@@ -34,14 +36,14 @@ function ConflictResolution({ copy, originalId }: { copy: CaseEntry; originalId:
   );
 
   function keepCopy(): void {
-    navigateBack();
+    navigation.goBack();
     void keepConflictCopy(stores, copy);
     showToast('The copy is now a case of its own');
   }
 
   /** The screen below may be the Case Detail of the copy, which no longer exists. */
   function leaveRemovedCopy(message: string): void {
-    router.dismissTo('/');
+    navigation.popToTop();
     if (original) router.navigate(`/cases/${originalId}`);
     showToast(message);
   }

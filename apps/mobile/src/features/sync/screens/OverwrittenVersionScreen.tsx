@@ -1,5 +1,5 @@
 import { getVersionExpiry, VERSION_RETENTION_DAYS, type OverwrittenVersion } from '@cytally/domain';
-import { useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
 import { useEffect, useState } from 'react';
 import { UnsavedChangesNotice } from '../components/UnsavedChangesNotice';
@@ -10,7 +10,6 @@ import {
   Button,
   ConfirmationSheet,
   formatDay,
-  navigateBack,
   NotFoundScreen,
   Screen,
   SkeletonRows,
@@ -22,6 +21,8 @@ const TITLE = 'Replaced edit';
 
 function VersionReview({ version }: { version: OverwrittenVersion }) {
   const stores = useStores();
+  // `router` acts after the next render, which would show this screen without its version.
+  const navigation = useNavigation();
   const showToast = useToast();
   const current = useCaseEntry(version.savedCase.id)?.savedCase;
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -34,14 +35,14 @@ function VersionReview({ version }: { version: OverwrittenVersion }) {
   }, [stores, version]);
 
   function handleRestore(): void {
-    navigateBack();
+    navigation.goBack();
     void restoreVersion(stores, version);
     showToast('Version restored');
   }
 
   function handleDiscard(): void {
     setIsConfirmingDiscard(false);
-    navigateBack();
+    navigation.goBack();
     void discardVersion(stores, version);
   }
 

@@ -1,3 +1,4 @@
+import { formatCaseCount } from '@cytally/domain';
 import { PendingSection } from '../components/PendingSection';
 import { ReviewSection } from '../components/ReviewSection';
 import { SyncGuideSection } from '../components/SyncGuideSection';
@@ -14,7 +15,7 @@ export function SyncScreen() {
       {unreadableCount > 0 && (
         <Notice
           tone="warning"
-          title={`${unreadableCount === 1 ? '1 case' : `${unreadableCount} cases`} could not be downloaded`}
+          title={`${formatCaseCount(unreadableCount)} could not be downloaded`}
           message="A newer version of Cytally may have made the change. Update the app to see it. Nothing was deleted."
         />
       )}
