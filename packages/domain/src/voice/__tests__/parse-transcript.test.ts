@@ -78,6 +78,16 @@ test('"Basophilic stippling" counts nothing', () => {
   expect(parseEffects('Basophilic stippling', 'marrow')).toEqual(['unrecognized']);
 });
 
+test.each([
+  ['eosinophilic myelocyte', 'en'],
+  ['mielocito eosinófilo', 'es'],
+  ['métamyélocyte éosinophile', 'fr'],
+  ['eosinophiler Myelozyt', 'de'],
+  ['mielócito eosinófilo', 'pt'],
+])('the immature eosinophil "%s" in %s is rejected, not counted as two cells', (name, locale) => {
+  expect(parseEffects(name, 'marrow', locale)).toEqual(['unrecognized']);
+});
+
 test.each(['and', 'second', 'live', 'bandage', 'segment', 'monotone', 'blaster', 'constructor'])(
   'the similar or common word "%s" counts nothing',
   (transcript) => {

@@ -74,7 +74,10 @@ export const FRENCH_VOCABULARY: Vocabulary = {
   ],
   excludedPhrases: [
     'ponctuation basophile',
-    ...combinePhrases(['promyélocyte', 'myélocyte', 'métamyélocyte'], ['neutrophile']),
+    ...combinePhrases(
+      ['promyélocyte', 'myélocyte', 'métamyélocyte'],
+      ['neutrophile', 'éosinophile'],
+    ),
   ],
   inflectWord: appendPluralS,
   hasAgreement: true,

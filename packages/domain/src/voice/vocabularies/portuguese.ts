@@ -29,7 +29,7 @@ export const PORTUGUESE_VOCABULARY: Vocabulary = {
     },
     plasma_cell: { names: ['plasmócito', 'plasmo'], variants: ['célula plasmática'] },
     monocyte: { names: ['monócito', 'mono'] },
-    eosinophil: { names: ['eosinófilo', 'eosino', 'eo'] },
+    eosinophil: { names: ['eosino', 'eosinófilo', 'eo'] },
     basophil: { names: ['basófilo'] },
     nrbc: { names: ['eritroblasto', 'normoblasto'] },
     proerythroblast: { names: ['proeritroblasto', 'pronormoblasto'] },
@@ -52,7 +52,7 @@ export const PORTUGUESE_VOCABULARY: Vocabulary = {
   bloodShortForms: [{ aliases: ['baso'], cellCodes: ['basophil', 'basophilic_normoblast'] }],
   excludedPhrases: [
     'pontilhado basófilo',
-    ...combinePhrases(['promielócito', 'mielócito', 'metamielócito'], ['neutrófilo']),
+    ...combinePhrases(['promielócito', 'mielócito', 'metamielócito'], ['neutrófilo', 'eosinófilo']),
   ],
   inflectWord: appendPluralS,
   hasAgreement: true,

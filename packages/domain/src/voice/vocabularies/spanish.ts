@@ -31,7 +31,7 @@ export const SPANISH_VOCABULARY: Vocabulary = {
     },
     plasma_cell: { names: ['plasmática', 'célula plasmática', 'plasmocito'] },
     monocyte: { names: ['monocito', 'mono'] },
-    eosinophil: { names: ['eosinófilo', 'eosino', 'eo'] },
+    eosinophil: { names: ['eosino', 'eosinófilo', 'eo'] },
     basophil: { names: ['basófilo'] },
     nrbc: { names: ['eritroblasto', 'normoblasto'] },
     proerythroblast: { names: ['proeritroblasto', 'pronormoblasto'] },
@@ -54,7 +54,7 @@ export const SPANISH_VOCABULARY: Vocabulary = {
   bloodShortForms: [{ aliases: ['baso'], cellCodes: ['basophil', 'basophilic_normoblast'] }],
   excludedPhrases: [
     'punteado basófilo',
-    ...combinePhrases(['promielocito', 'mielocito', 'metamielocito'], ['neutrófilo']),
+    ...combinePhrases(['promielocito', 'mielocito', 'metamielocito'], ['neutrófilo', 'eosinófilo']),
   ],
   inflectWord: appendPluralS,
   hasAgreement: true,
