@@ -1,6 +1,6 @@
 import { matchPhrase, parsePhrases, type VoiceContext, type VoicePhrase } from './parse-transcript';
 
-/** A phrase that changed the count, and that the recognizer now reports as something else. */
+/** A committed phrase that the recognizer now reports as something else. */
 export interface VoiceRevision {
   committedText: string;
   /** Empty if the recognizer removed the phrase. */
@@ -54,6 +54,35 @@ function findReplacement(
 }
 
 /**
+ * The rest of a name can arrive after its start was rejected: "normal", then "blast". It joins
+ * that rejection if by itself it would count another cell.
+ */
+function extendLastRejection(
+  committedPhrases: VoicePhrase[],
+  words: string[],
+  context: VoiceContext,
+): Alignment {
+  const lastPhrase = committedPhrases.at(-1);
+  if (!lastPhrase?.blocksNextCell) return { committedPhrases, revision: null };
+
+  const endIndex = listWords(committedPhrases).length;
+  const startIndex = endIndex - lastPhrase.words.length;
+  const nextEffect = getEffect(matchPhrase(words, endIndex, context));
+  for (let index = startIndex; index < endIndex; index++) {
+    const name = matchPhrase(words, index, context);
+    const nameEndIndex = index + name.words.length;
+    if (nameEndIndex <= endIndex || getEffect(name) === nextEffect) continue;
+
+    const extendedWords = words.slice(startIndex, nameEndIndex);
+    return {
+      committedPhrases: [...committedPhrases.slice(0, -1), { ...lastPhrase, words: extendedWords }],
+      revision: { committedText: lastPhrase.words.join(' '), revisedText: extendedWords.join(' ') },
+    };
+  }
+  return { committedPhrases, revision: null };
+}
+
+/**
  * Finds where `committedPhrases` end in `words`, the recognizer's latest version of the same
  * utterance. If a revision makes that uncertain, all of `words` is treated as committed.
  */
@@ -78,7 +107,7 @@ export function alignTranscript(
   }
 
   const [revision] = revisions;
-  if (!revision) return { committedPhrases: replacements, revision: null };
+  if (!revision) return extendLastRejection(replacements, words, context);
 
   // An inserted phrase shifts the others, so the last committed phrase would count again.
   const nextEffect = getEffect(matchPhrase(words, wordCount, context));

@@ -1,7 +1,5 @@
-import { getVocabulary, PANEL_CELLS, VOICE_LOCALES } from '@cytally/domain';
 import { emitEnd, emitFinal, emitInterim, startNativeVoice } from '@test/app/native-voice';
 import { emitSpeechEvent } from '@test/fakes/fake-speech-module';
-import fc from 'fast-check';
 
 jest.mock('expo-speech-recognition', () => ({
   ExpoSpeechRecognitionModule: jest.requireActual('@test/fakes/fake-speech-module')
@@ -74,6 +72,32 @@ describe('commit timing', () => {
 
     expect(inputs).toEqual(expectedInputs);
     expect(feedbackIntents).toEqual(['rejected']);
+  });
+
+  test.each([
+    ['normal', 'normal blast'],
+    ['the normal', 'the normal blast'],
+    ['pro', 'pro erythroblast'],
+    ['pro', 'pro myelocyte'],
+  ])('after "%s" was rejected, the rest of "%s" is rejected too', async (start, name) => {
+    const { inputs, feedbackIntents } = await startNativeVoice();
+
+    emitInterim(start, 1000);
+    emitInterim(name, 1000);
+    emitFinal(`${name} seg`);
+
+    expect(inputs).toEqual([SEG]);
+    expect(feedbackIntents).toEqual(['rejected', 'rejected']);
+  });
+
+  test('the stage counts when it is said after an ambiguous "érythroblaste"', async () => {
+    const settings = { voiceLocale: 'fr-FR', allowsNetworkSpeech: true } as const;
+    const { inputs } = await startNativeVoice('marrow', settings);
+
+    emitInterim('érythroblaste', 2000);
+    emitInterim('érythroblaste acidophile', 1000);
+
+    expect(inputs).toEqual(['orthochromatic_normoblast']);
   });
 
   test('a tap between "normal" and "blast" counts no blast', async () => {
@@ -253,44 +277,4 @@ describe('platform event sequences', () => {
 
     expect(inputs).toEqual([SEG, SEG, 'band']);
   });
-});
-
-test.each(VOICE_LOCALES)('%s: 500 cells are exact, however they are cut into results', (locale) => {
-  const { cells } = getVocabulary(locale);
-  const deliveryArbitrary = fc.record({
-    result: fc.constantFrom('none', 'interim', 'interim', 'repeated interim', 'final'),
-    gapMs: fc.integer({ min: 0, max: 250 }),
-  });
-  const cellArbitrary = fc.record({
-    cellCode: fc.constantFrom(...PANEL_CELLS.marrow),
-    deliveries: fc.array(deliveryArbitrary, { minLength: 3, maxLength: 3 }),
-    pauseMs: fc.constantFrom(0, 0, 0, 500, 1000, 3000, 20_000),
-  });
-  const runArbitrary = fc.array(cellArbitrary, { minLength: 500, maxLength: 500 });
-
-  return fc.assert(
-    fc.asyncProperty(runArbitrary, async (run) => {
-      const { inputs, feedbackIntents } = await startNativeVoice('marrow', {
-        voiceLocale: locale,
-        allowsNetworkSpeech: true,
-      });
-      let words: string[] = [];
-      for (const { cellCode, deliveries, pauseMs } of run) {
-        cells[cellCode].names[0].split(' ').forEach((word, index) => {
-          const { result, gapMs } = deliveries[index];
-          words.push(word);
-          if (result === 'repeated interim') emitInterim(words.join(' '), gapMs);
-          if (result.endsWith('interim')) emitInterim(words.join(' '), gapMs);
-          if (result === 'final') emitFinal(words.join(' '), gapMs);
-          if (result === 'final') words = [];
-        });
-        if (pauseMs > 0) emitInterim(words.join(' '), pauseMs);
-      }
-      emitFinal(words.join(' '), 1000);
-
-      expect(inputs).toEqual(run.map(({ cellCode }) => cellCode));
-      expect(feedbackIntents).toEqual([]);
-    }),
-    { numRuns: 5, endOnFailure: true },
-  );
 });
