@@ -25,7 +25,18 @@ module.exports = defineConfig([
     },
     rules: {
       'max-lines': ['error', 300],
-      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
+      'import/order': [
+        'error',
+        {
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
+          pathGroups: [
+            { pattern: '{@,@test}/**', group: 'internal' },
+            { pattern: '@cytally/**', group: 'external' },
+          ],
+          pathGroupsExcludedImportTypes: ['builtin'],
+        },
+      ],
       // The compiler checks these, and the rules parse every imported package to repeat that.
       'import/namespace': 'off',
       'import/default': 'off',

@@ -1,8 +1,8 @@
-import { createFirebaseBackend } from '@/adapters/firebase/firebase-backend';
-import type { Backend } from '@/services/backend';
 import Constants from 'expo-constants';
 import { browserLocalPersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
+import { createFirebaseBackend } from '@/adapters/firebase/firebase-backend';
+import type { Backend } from '@/services/backend';
 import { LOOPBACK_HOST } from './backend/addresses';
 import { createEmulatorClient } from './backend/emulator-client';
 

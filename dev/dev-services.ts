@@ -1,8 +1,8 @@
-import type { DeviceServices, Services } from '@/services/services';
 import { Platform } from 'react-native';
-import { loadDevBackend } from './dev-backend';
+import type { DeviceServices, Services } from '@/services/services';
 import { fakeAds } from './credits/app/fake-ads';
 import { createFakeBilling } from './credits/app/fake-billing';
+import { loadDevBackend } from './dev-backend';
 
 // Dynamic imports: a native adapter throws when it is evaluated in a browser.
 async function loadDeviceServices(): Promise<DeviceServices> {

@@ -1,8 +1,8 @@
-import { ApplicationRoot } from '@/ApplicationRoot';
 import { registerRootComponent } from 'expo';
 import { Suspense, use } from 'react';
-import { loadDevServices } from './dev-services';
+import { ApplicationRoot } from '@/ApplicationRoot';
 import { SystemSheetHost } from './credits/app/system-sheet';
+import { loadDevServices } from './dev-services';
 
 const servicesPromise = loadDevServices();
 

@@ -1,9 +1,9 @@
 import { registerRootComponent } from 'expo';
 import { createConfiguredBackend } from '@/adapters/firebase/configured-backend';
 import { createNativeServices } from '@/adapters/native-services';
+import { unavailableAds, unavailableBilling } from '@/adapters/unavailable-services';
 import { ApplicationRoot } from '@/ApplicationRoot';
 import type { Services } from '@/services/services';
-import { unavailableAds, unavailableBilling } from '@/adapters/unavailable-services';
 
 const services: Services = {
   ...createNativeServices(),

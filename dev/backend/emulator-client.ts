@@ -1,8 +1,8 @@
-import { createFirebaseClient, type FirebaseClient } from '@/adapters/firebase/firebase-client';
 import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
+import { createFirebaseClient, type FirebaseClient } from '@/adapters/firebase/firebase-client';
 import { PORTS, PROJECT_ID } from './addresses';
 
 interface EmulatorClientOptions {

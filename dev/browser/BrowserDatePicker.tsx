@@ -1,8 +1,8 @@
+import dayjs from 'dayjs';
+import { useState } from 'react';
 import { Button, Sheet } from '@/components';
 import type { DatePickerProps } from '@/services/date-picker';
 import { radii, sizes, spacing, useTheme } from '@/theme';
-import dayjs from 'dayjs';
-import { useState } from 'react';
 
 function formatInputDate(timestamp: number | undefined): string {
   return timestamp === undefined ? '' : dayjs(timestamp).format('YYYY-MM-DD');

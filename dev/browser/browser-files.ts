@@ -1,6 +1,6 @@
-import type { ExportedFile, ExportFormat, FileService } from '@/services/file-service';
 import { getPaperSize } from '@cytally/domain';
 import { getLocales } from 'expo-localization';
+import type { ExportedFile, ExportFormat, FileService } from '@/services/file-service';
 
 // A page cannot print to a file, so the preview's "PDF" is the report's HTML, ready to be printed.
 const MIME_TYPES = { pdf: 'text/html;charset=utf-8', csv: 'text/csv;charset=utf-8' };

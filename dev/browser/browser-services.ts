@@ -1,5 +1,5 @@
-import type { DeviceServices } from '@/services/services';
 import { BackHandler } from 'react-native';
+import type { DeviceServices } from '@/services/services';
 import { createBrowserFiles } from './browser-files';
 import { browserNetwork } from './browser-network';
 import { createBrowserSound } from './browser-sound';

@@ -1,7 +1,7 @@
+import { Asset } from 'expo-asset';
 import { SOUND_FILES } from '@/adapters/sound-files';
 import { createSoundQueue } from '@/adapters/sound-queue';
 import type { SoundName, SoundService } from '@/services/sound-service';
-import { Asset } from 'expo-asset';
 
 /** Plays the app's sound files through Web Audio. Each file is decoded once. */
 export function createBrowserSound(): SoundService {

@@ -1,10 +1,10 @@
+import { END_OF_UTTERANCE, EXTENDED_TIMEOUT_MS } from '@cytally/domain';
 import type {
   SpeechListener,
   SpeechPermission,
   SpeechService,
   SpeechSupport,
 } from '@/services/speech-service';
-import { END_OF_UTTERANCE, EXTENDED_TIMEOUT_MS } from '@cytally/domain';
 
 /** In localStorage, this key makes the preview imitate a device on which voice cannot just start. */
 export const SPEECH_STATE_KEY = 'cytally-dev-speech';

@@ -1,5 +1,5 @@
-import type { KeyValueStorage } from '@/services/key-value-storage';
 import { createStore, del, get, getMany, keys, set } from 'idb-keyval';
+import type { KeyValueStorage } from '@/services/key-value-storage';
 
 // IndexedDB, because localStorage holds only about 5 MB.
 const store = createStore('cytally', 'records');

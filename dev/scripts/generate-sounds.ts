@@ -1,8 +1,8 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import type { SoundName } from '@/services/sound-service';
 import { CELL_CODES, type CellCode } from '@cytally/domain';
 import { WaveFile } from 'wavefile';
+import type { SoundName } from '@/services/sound-service';
 
 interface Note {
   startMs: number;

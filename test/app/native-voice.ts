@@ -1,6 +1,6 @@
+import { DEFAULT_SETTINGS, type Panel, type Settings } from '@cytally/domain';
 import { createNativeSpeech } from '@/adapters/native-speech';
 import { createVoiceSession } from '@/features/voice/voice-session';
-import { DEFAULT_SETTINGS, type Panel, type Settings } from '@cytally/domain';
 import { emitSpeechEvent, resetSpeechModule } from '../fakes/fake-speech-module';
 
 /** Turns voice on over the production adapter. The test mocks the native modules and the timers. */

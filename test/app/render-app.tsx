@@ -1,7 +1,7 @@
 import path from 'node:path';
-import { ServicesContext } from '@/services/services';
 import { act, renderRouter, screen } from 'expo-router/testing-library';
 import { Profiler } from 'react';
+import { ServicesContext } from '@/services/services';
 import { createFakeServices } from '../fakes/fake-services';
 import { createMemoryStorage } from '../fakes/memory-storage';
 import { buildStorageEntries, type DeviceState } from '../fixtures/device-state';

@@ -1,6 +1,6 @@
-import type { User } from '@/services/auth-service';
 import type { Page } from '@playwright/test';
 import { deleteApp } from 'firebase/app';
+import type { User } from '@/services/auth-service';
 import { createSignedInClient } from '../emulator/support/client';
 import type { DeviceState } from '../fixtures/device-state';
 import { openApp, seedDevice, type OpenAppOptions } from './open-app';

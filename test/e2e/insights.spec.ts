@@ -1,5 +1,5 @@
-import { INSIGHT_DISCLAIMER } from '@/features/insights/disclaimer';
 import type { CellCounts } from '@cytally/domain';
+import { INSIGHT_DISCLAIMER } from '@/features/insights/disclaimer';
 import { FAKE_MODEL_BASOPHIL_COUNTS } from '../../dev/credits/fake-model-triggers';
 import { expect, test, type Page } from '../browser';
 import {

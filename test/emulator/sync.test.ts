@@ -1,8 +1,8 @@
+import { TEXT_LIMITS } from '@cytally/domain';
+import { FieldValue } from 'firebase-admin/firestore';
 import { createFirebaseCases } from '@/adapters/firebase/firebase-cases';
 import { PAGE_SIZE } from '@/features/sync/engine/pull-cases';
 import { getUploadFailure } from '@/features/sync/engine/sync-status';
-import { TEXT_LIMITS } from '@cytally/domain';
-import { FieldValue } from 'firebase-admin/firestore';
 import { buildSavedCase } from '../fixtures/cases';
 import { buildOwnedRecord } from '../fixtures/sync-cases';
 import { createSyncDevice } from '../fixtures/sync-device';

@@ -1,3 +1,4 @@
+import { flattenCaseDocument, parseCaseDocument, type CaseDocument } from '@cytally/domain';
 import {
   CaseRemoteError,
   type CaseRemote,
@@ -5,7 +6,6 @@ import {
   type PagePosition,
   type RemoteCase,
 } from '@/services/case-remote';
-import { flattenCaseDocument, parseCaseDocument, type CaseDocument } from '@cytally/domain';
 
 export type RequestStep = 'read' | 'commit' | 'response';
 

@@ -1,5 +1,5 @@
-import type { StorePurchase } from '@/services/billing';
 import { PACK_SIZES, type Balance, type Insight, type ProductId } from '@cytally/domain';
+import type { StorePurchase } from '@/services/billing';
 import { buildBalance } from '../fixtures/credits';
 
 /** Answers as if every reward and purchase were valid. The server's own tests cover its rules. */

@@ -1,10 +1,10 @@
+import { unavailableAds, unavailableBilling } from '@/adapters/unavailable-services';
 import { createFakeBackend } from './fake-backend';
 import { createFakeFiles } from './fake-files';
 import { createFakeNetwork } from './fake-network';
 import { createFakeSound } from './fake-sound';
 import { createFakeSpeech } from './fake-speech';
 import { createMemoryStorage } from './memory-storage';
-import { unavailableAds, unavailableBilling } from '@/adapters/unavailable-services';
 
 export function createFakeServices() {
   return {

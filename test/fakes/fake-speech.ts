@@ -1,5 +1,5 @@
-import type { SpeechListener } from '@/services/speech-service';
 import { END_OF_UTTERANCE } from '@cytally/domain';
+import type { SpeechListener } from '@/services/speech-service';
 
 /** A recognizer that hears scripted words. Set `device` before voice is turned on. */
 export function createFakeSpeech() {

@@ -1,9 +1,9 @@
 import { cp, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { themes } from '@/theme/themes';
 import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
+import { themes } from '@/theme/themes';
 import { REPOSITORY_DIRECTORY, runQuietly } from '../../dev/scripts/run-command';
 
 const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'plugins', 'assets'];

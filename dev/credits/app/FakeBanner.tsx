@@ -1,7 +1,7 @@
-import { Badge, Icon, Row, Text } from '@/components';
-import { createThemedStyles, radii, spacing } from '@/theme';
 import Microscope from 'lucide-react-native/icons/microscope';
 import { View } from 'react-native';
+import { Badge, Icon, Row, Text } from '@/components';
+import { createThemedStyles, radii, spacing } from '@/theme';
 
 /** The 320 × 50 banner of the ad networks. Like theirs, it ignores the system's text size. */
 export function FakeBanner() {

@@ -1,9 +1,9 @@
-import { Button, Icon, ListGroup, ListRow, Row, Sheet, Text } from '@/components';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Coins from 'lucide-react-native/icons/coins';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button, Icon, ListGroup, ListRow, Row, Sheet, Text } from '@/components';
 
 const PAYMENT_METHODS = [
   { method: 'approving', title: 'Test card', subtitle: 'Always approves' },

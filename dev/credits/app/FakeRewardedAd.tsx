@@ -1,10 +1,10 @@
-import { Badge, Button, EmptyState, IconButton, ProgressBar, Row, Text } from '@/components';
-import { createThemedStyles, sizes, spacing } from '@/theme';
 import Microscope from 'lucide-react-native/icons/microscope';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
 import { Modal, ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { Badge, Button, EmptyState, IconButton, ProgressBar, Row, Text } from '@/components';
+import { createThemedStyles, sizes, spacing } from '@/theme';
 
 export type FakeAdOutcome = 'earned' | 'canceled' | 'failed';
 

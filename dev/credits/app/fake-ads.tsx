@@ -1,5 +1,5 @@
-import type { AdService } from '@/services/ad-service';
 import { randomUUID } from 'expo-crypto';
+import type { AdService } from '@/services/ad-service';
 import { createFakeRewardToken } from '../fake-tokens';
 import { FakeBanner } from './FakeBanner';
 import { FakeRewardedAd, type FakeAdOutcome } from './FakeRewardedAd';

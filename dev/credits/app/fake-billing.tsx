@@ -1,8 +1,8 @@
-import type { Billing, StorePurchase } from '@/services/billing';
-import type { KeyValueStorage } from '@/services/key-value-storage';
 import { PACK_SIZES, PRODUCT_IDS, type ProductId } from '@cytally/domain';
 import { randomUUID } from 'expo-crypto';
 import * as z from 'zod';
+import type { Billing, StorePurchase } from '@/services/billing';
+import type { KeyValueStorage } from '@/services/key-value-storage';
 import { createFakeReceipt } from '../fake-tokens';
 import { FakePurchaseSheet, type PaymentMethod } from './FakePurchaseSheet';
 import { showSystemSheet } from './system-sheet';

@@ -1,8 +1,8 @@
-import { resolveTheme, ThemeContext } from '@/theme';
 import type { ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { resolveTheme, ThemeContext } from '@/theme';
 
 const useSheetStore = create<{ sheet: ReactNode }>(() => ({ sheet: null }));
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { createFirebaseBackend } from '@/adapters/firebase/firebase-backend';
 import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
+import { createFirebaseBackend } from '@/adapters/firebase/firebase-backend';
 import { LOOPBACK_HOST } from '../../../dev/backend/addresses';
 import { createEmulatorClient } from '../../../dev/backend/emulator-client';
 import { createActiveUser, createUniqueEmail, getBackendAdmin } from './admin';

@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { DeviceServices } from '@/services/services';
 import { nativeFiles } from './native-files';
 import { createNativeHaptics } from './native-haptics';
 import { createNativeNetwork } from './native-network';
 import { createNativeSound } from './native-sound';
 import { createNativeSpeech } from './native-speech';
 import { NativeDatePicker } from './NativeDatePicker';
-import type { DeviceServices } from '@/services/services';
 
 export function createNativeServices(): DeviceServices {
   return {

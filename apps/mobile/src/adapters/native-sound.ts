@@ -1,7 +1,7 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import type { SoundName, SoundService } from '@/services/sound-service';
 import { SOUND_FILES } from './sound-files';
 import { createSoundQueue } from './sound-queue';
-import type { SoundName, SoundService } from '@/services/sound-service';
 
 /** Creating a player blocks the JavaScript thread, so preloading creates one at a time. */
 const PRELOAD_INTERVAL_MS = 30;

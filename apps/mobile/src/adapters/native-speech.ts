@@ -5,8 +5,8 @@ import {
   type ExpoSpeechRecognitionOptions,
 } from 'expo-speech-recognition';
 import { Linking, Platform } from 'react-native';
-import { createContinuousRecognition } from './continuous-recognition';
 import type { Recognizer, SpeechService, SpeechSupport } from '@/services/speech-service';
+import { createContinuousRecognition } from './continuous-recognition';
 
 /** Before Android 13, `requiresOnDeviceRecognition` is a preference that a recognizer may ignore. */
 const MIN_ON_DEVICE_ANDROID_API_LEVEL = 33;

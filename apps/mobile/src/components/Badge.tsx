@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
+import { radii, spacing, useTheme, type Tone } from '@/theme';
 import { Icon, type IconGlyph } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
-import { radii, spacing, useTheme, type Tone } from '@/theme';
 
 interface BadgeProps {
   label: string;

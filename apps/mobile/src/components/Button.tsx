@@ -1,8 +1,8 @@
 import { ActivityIndicator } from 'react-native';
+import { createThemedStyles, radii, sizes, spacing, useTheme, type ContentColor } from '@/theme';
 import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
-import { createThemedStyles, radii, sizes, spacing, useTheme, type ContentColor } from '@/theme';
 
 export type ButtonVariant = 'primary' | 'tonal' | 'outline' | 'plain' | 'danger';
 

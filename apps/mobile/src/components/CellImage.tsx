@@ -1,8 +1,8 @@
 import type { CellCode, Mode } from '@cytally/domain';
 import { memo } from 'react';
 import { Image, type ImageStyle, type StyleProp } from 'react-native';
-import { CELL_IMAGES } from './cell-images';
 import { useTheme } from '@/theme';
+import { CELL_IMAGES } from './cell-images';
 
 interface CellImageProps {
   cellCode: CellCode;

@@ -1,7 +1,7 @@
+import { createThemedStyles, radii, spacing } from '@/theme';
 import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
-import { createThemedStyles, radii, spacing } from '@/theme';
 
 interface ChipProps extends Omit<TouchableProps, 'children'> {
   label: string;

@@ -1,10 +1,10 @@
 import type { CellCode } from '@cytally/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { createThemedStyles, radii, spacing } from '@/theme';
 import { CellImage } from './CellImage';
 import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
-import { createThemedStyles, radii, spacing } from '@/theme';
 
 interface EmptyStateProps {
   title: string;

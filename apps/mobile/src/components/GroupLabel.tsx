@@ -1,8 +1,8 @@
 import type { MarrowGroup } from '@cytally/domain';
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from '@/theme';
 import { Row } from './Row';
 import { Text, type TextProps } from './Text';
-import { useTheme } from '@/theme';
 
 interface GroupLabelProps extends TextProps {
   group: MarrowGroup;

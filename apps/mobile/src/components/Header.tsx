@@ -1,11 +1,11 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { createThemedStyles, sizes, spacing } from '@/theme';
 import { IconButton } from './IconButton';
 import { navigateBack } from './navigate-back';
 import { Row } from './Row';
 import { Text } from './Text';
-import { createThemedStyles, sizes, spacing } from '@/theme';
 
 export interface HeaderProps {
   title: string;

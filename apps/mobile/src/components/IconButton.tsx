@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
+import type { ContentColor } from '@/theme';
 import { Icon, type IconGlyph } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
-import type { ContentColor } from '@/theme';
 
 interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   icon: IconGlyph;

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { Text } from './Text';
 import { createThemedStyles, spacing } from '@/theme';
+import { Text } from './Text';
 
 interface KeyCapProps {
   label: string;

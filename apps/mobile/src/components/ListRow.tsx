@@ -1,10 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { sizes, spacing, type ContentColor } from '@/theme';
 import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
-import { sizes, spacing, type ContentColor } from '@/theme';
 
 interface ListRowProps extends Pick<
   TouchableProps,

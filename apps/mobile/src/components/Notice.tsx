@@ -4,11 +4,11 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { radii, spacing, useTheme, type Tone } from '@/theme';
 import { Icon, type IconGlyph } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 import { useAnnouncement } from './use-announcement';
-import { radii, spacing, useTheme, type Tone } from '@/theme';
 
 export interface NoticeProps {
   message: string;

@@ -1,5 +1,5 @@
-import { Touchable, type TouchableProps } from './Touchable';
 import { createThemedStyles, radii, spacing } from '@/theme';
+import { Touchable, type TouchableProps } from './Touchable';
 
 interface RadioCardProps extends TouchableProps {
   isSelected: boolean;

@@ -2,8 +2,8 @@ import { createContext, useContext, useState, type ReactNode } from 'react';
 import { View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Header, type HeaderProps } from './Header';
 import { createThemedStyles, sizes, spacing } from '@/theme';
+import { Header, type HeaderProps } from './Header';
 
 interface ScreenProps {
   header: HeaderProps | null;

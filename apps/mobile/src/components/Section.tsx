@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { spacing } from '@/theme';
 import { Row } from './Row';
 import { Text } from './Text';
-import { spacing } from '@/theme';
 
 interface SectionProps {
   title: string;

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
+import { createThemedStyles, radii, spacing } from '@/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { createThemedStyles, radii, spacing } from '@/theme';
 
 export interface Segment<Value> {
   value: Value;

@@ -3,9 +3,9 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, durationsMs, radii, sizes, spacing, useTheme } from '@/theme';
 import { Text } from './Text';
 import { useAnnouncement } from './use-announcement';
-import { createThemedStyles, durationsMs, radii, sizes, spacing, useTheme } from '@/theme';
 
 interface SheetProps {
   isVisible: boolean;

@@ -1,7 +1,7 @@
 import { View, type DimensionValue } from 'react-native';
+import { createThemedStyles, radii, spacing } from '@/theme';
 import { ListGroup } from './ListGroup';
 import { Row } from './Row';
-import { createThemedStyles, radii, spacing } from '@/theme';
 
 interface SkeletonProps {
   width?: DimensionValue;

@@ -1,11 +1,11 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { createThemedStyles, radii, sizes, spacing, textRoles, useTheme } from '@/theme';
 import { Icon, type IconGlyph } from './Icon';
 import { limitText } from './limit-text';
 import { Row } from './Row';
 import { MAX_FONT_SCALE, Text } from './Text';
 import { useAnnouncement } from './use-announcement';
-import { createThemedStyles, radii, sizes, spacing, textRoles, useTheme } from '@/theme';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;

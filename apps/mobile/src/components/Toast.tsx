@@ -1,11 +1,11 @@
 import { createContext, useCallback, useContext, useEffect, useState, type ReactNode } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { createThemedStyles, radii, spacing, type Tone } from '@/theme';
 import { Icon } from './Icon';
 import { TONE_ICONS } from './Notice';
 import { Row } from './Row';
 import { Text } from './Text';
 import { useAnnouncement } from './use-announcement';
-import { createThemedStyles, radii, spacing, type Tone } from '@/theme';
 
 type ShowToast = (message: string, tone?: Tone) => void;
 

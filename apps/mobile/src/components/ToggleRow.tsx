@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import { Switch, View } from 'react-native';
+import { createThemedStyles, radii, useTheme } from '@/theme';
 import { Icon, type IconGlyph } from './Icon';
 import { ListRow } from './ListRow';
-import { createThemedStyles, radii, useTheme } from '@/theme';
 
 interface ToggleRowProps {
   control: 'switch' | 'checkbox';

@@ -1,5 +1,7 @@
 import { createContext, useContext } from 'react';
+import type { AdService } from './ad-service';
 import type { Backend } from './backend';
+import type { Billing } from './billing';
 import type { DatePicker } from './date-picker';
 import type { FileService } from './file-service';
 import type { HapticsService } from './haptics-service';
@@ -7,8 +9,6 @@ import type { KeyValueStorage } from './key-value-storage';
 import type { NetworkService } from './network-service';
 import type { SoundService } from './sound-service';
 import type { SpeechService } from './speech-service';
-import type { AdService } from './ad-service';
-import type { Billing } from './billing';
 
 /** The services that depend on the device: native on a phone, and browser ones in the preview. */
 export interface DeviceServices {

@@ -1,8 +1,8 @@
 import { SCHEMA_VERSION, storedRecordSchema } from '@cytally/domain';
 import * as z from 'zod';
 import { createStore } from 'zustand';
-import type { RecordStorage } from './record-storage';
 import type { User } from '@/services/auth-service';
+import type { RecordStorage } from './record-storage';
 
 const ACCOUNT_KEY = 'account';
 

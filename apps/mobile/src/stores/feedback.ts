@@ -1,9 +1,9 @@
 import { CELL_CODES, type CellCode, type InputSource, type Settings } from '@cytally/domain';
 import { useCallback, useEffect } from 'react';
-import { useStores } from './store-hooks';
 import type { FeedbackIntent } from '@/services/haptics-service';
 import { useServices } from '@/services/services';
 import type { SoundName } from '@/services/sound-service';
+import { useStores } from './store-hooks';
 
 export interface FeedbackRequest {
   intent: FeedbackIntent;

@@ -1,3 +1,4 @@
+import type { KeyValueStorage } from '@/services/key-value-storage';
 import { loadAccountStore } from './account-store';
 import { loadAutoLabelStore } from './auto-label-store';
 import { createCaseActions, type Environment } from './case-actions';
@@ -6,7 +7,6 @@ import { loadDraftStore } from './draft-store';
 import { loadOverwrittenVersionStore } from './overwritten-version-store';
 import { createRecordStorage } from './record-storage';
 import { loadSettingsStore } from './settings-store';
-import type { KeyValueStorage } from '@/services/key-value-storage';
 
 export type Stores = Awaited<ReturnType<typeof loadStores>>;
 

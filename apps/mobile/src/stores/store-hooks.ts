@@ -1,9 +1,9 @@
 import { isVisibleTo, type Draft, type Settings } from '@cytally/domain';
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
+import type { User } from '@/services/auth-service';
 import type { CaseEntry, CaseState } from './case-store';
 import type { Stores } from './load-stores';
-import type { User } from '@/services/auth-service';
 
 export const StoresContext = createContext<Stores | null>(null);
 

@@ -1,6 +1,6 @@
 import { generateKeyPairSync } from 'node:crypto';
-import { startLoopbackServer } from '@test/fakes/loopback-server';
 import jwt from 'jsonwebtoken';
+import { startLoopbackServer } from '@test/fakes/loopback-server';
 import { createAppStoreVerifier } from '../app-store-verifier';
 
 const { privateKey, publicKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });

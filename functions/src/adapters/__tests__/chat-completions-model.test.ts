@@ -1,11 +1,11 @@
 import { buildInsightInput } from '@cytally/domain';
+import * as logger from 'firebase-functions/logger';
 import { startLoopbackServer } from '@test/fakes/loopback-server';
 import {
   buildCompletionReply,
   buildErrorReply,
   MODEL_ANSWER,
 } from '@test/fixtures/chat-completions';
-import * as logger from 'firebase-functions/logger';
 import { runModel } from '../../insights/insight-model';
 import { createChatCompletionsModel } from '../chat-completions-model';
 

@@ -1,6 +1,6 @@
 import { generateKeyPairSync } from 'node:crypto';
-import { startLoopbackServer } from '@test/fakes/loopback-server';
 import jwt from 'jsonwebtoken';
+import { startLoopbackServer } from '@test/fakes/loopback-server';
 import { createGooglePlayVerifier } from '../google-play-verifier';
 
 const { privateKey, publicKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });

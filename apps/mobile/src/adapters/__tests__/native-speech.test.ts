@@ -1,6 +1,6 @@
+import { Platform } from 'react-native';
 import { emitEnd, emitFinal, emitInterim, startNativeVoice } from '@test/app/native-voice';
 import { fakeSpeechModule, resetSpeechModule } from '@test/fakes/fake-speech-module';
-import { Platform } from 'react-native';
 import { createNativeSpeech } from '../native-speech';
 
 jest.mock('expo-speech-recognition', () => ({

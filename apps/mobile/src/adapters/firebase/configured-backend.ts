@@ -1,8 +1,8 @@
 import { initializeApp } from 'firebase/app';
+import type { Backend } from '@/services/backend';
 import { createFirebaseBackend } from './firebase-backend';
 import { createFirebaseClient } from './firebase-client';
 import { nativePersistence } from './native-persistence';
-import type { Backend } from '@/services/backend';
 
 /** The Firebase project named in `.env`, or null when none is. */
 export function createConfiguredBackend(): Backend | null {

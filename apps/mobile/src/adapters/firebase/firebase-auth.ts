@@ -1,7 +1,7 @@
 import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
 import * as z from 'zod';
-import type { FirebaseClient } from './firebase-client';
 import type { AuthService } from '@/services/auth-service';
+import type { FirebaseClient } from './firebase-client';
 
 const verificationSchema = z.object({ token: z.string() });
 const accountStatusSchema = z.object({ isDeleted: z.boolean() });

@@ -1,7 +1,7 @@
+import type { Backend } from '@/services/backend';
 import { createFirebaseAuth } from './firebase-auth';
 import { createFirebaseCases } from './firebase-cases';
 import type { FirebaseClient } from './firebase-client';
-import type { Backend } from '@/services/backend';
 import { createFirebaseCredits } from './firebase-credits';
 import { createFirebaseInsights } from './firebase-insights';
 

@@ -21,13 +21,13 @@ import {
   type CollectionReference,
   type DocumentSnapshot,
 } from 'firebase/firestore/lite';
-import type { FirebaseClient } from './firebase-client';
 import {
   CaseRemoteError,
   type CaseRemote,
   type CaseRemoteFailure,
   type RemoteCase,
 } from '@/services/case-remote';
+import type { FirebaseClient } from './firebase-client';
 
 const MICROS_PER_SECOND = 1_000_000;
 

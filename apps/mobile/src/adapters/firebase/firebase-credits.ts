@@ -1,8 +1,8 @@
 import { balanceSchema, ledgerRowSchema, redemptionResponseSchema } from '@cytally/domain';
 import { limit, orderBy, where } from 'firebase/firestore/lite';
+import type { CreditService } from '@/services/credit-service';
 import type { FirebaseClient } from './firebase-client';
 import { getUserClient } from './user-client';
-import type { CreditService } from '@/services/credit-service';
 
 export function createFirebaseCredits(client: FirebaseClient): CreditService {
   return {

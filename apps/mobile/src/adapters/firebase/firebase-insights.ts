@@ -1,8 +1,8 @@
 import { generateInsightResponseSchema, INSIGHT_TIMEOUTS_MS, insightSchema } from '@cytally/domain';
 import { limit, orderBy, where } from 'firebase/firestore/lite';
+import type { InsightService } from '@/services/insight-service';
 import type { FirebaseClient } from './firebase-client';
 import { getUserClient } from './user-client';
-import type { InsightService } from '@/services/insight-service';
 
 export function createFirebaseInsights(client: FirebaseClient): InsightService {
   return {

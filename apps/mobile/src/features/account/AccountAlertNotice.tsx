@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { useAccountAlert, useAccountSession } from './account-context';
 import { Button, Notice } from '@/components';
+import { useAccountAlert, useAccountSession } from './account-context';
 
 export function AccountAlertNotice() {
   const session = useAccountSession();

@@ -1,11 +1,11 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
-import { AccountSessionContext } from './account-context';
-import { createAccountSession } from './account-session';
 import { useClearInsights } from '@/features/insights/insight-hooks';
 import { useSyncEngine } from '@/features/sync/sync-context';
 import { useServices } from '@/services/services';
 import { useStores } from '@/stores/store-hooks';
+import { AccountSessionContext } from './account-context';
+import { createAccountSession } from './account-session';
 
 interface AccountProviderProps {
   children: ReactNode;

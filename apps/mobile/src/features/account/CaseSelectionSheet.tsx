@@ -1,8 +1,8 @@
 import { formatInteger, getCaseLabel, MODE_LABELS } from '@cytally/domain';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useUnownedEntries } from './unowned-cases';
 import { Button, formatDateTime, ListGroup, Row, Sheet, Text, ToggleRow } from '@/components';
+import { useUnownedEntries } from './unowned-cases';
 
 interface CaseSelectionSheetProps {
   isVisible: boolean;

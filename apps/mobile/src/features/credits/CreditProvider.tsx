@@ -1,11 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
-import { createBalanceCache } from './balance-query';
-import { createPurchaseQueue, type PurchaseQueue } from './purchase-queue';
-import { createRewardQueue, type RewardQueue } from './reward-queue';
 import { useToast } from '@/components';
 import { useServices } from '@/services/services';
 import { useStores } from '@/stores/store-hooks';
+import { createBalanceCache } from './balance-query';
+import { createPurchaseQueue, type PurchaseQueue } from './purchase-queue';
+import { createRewardQueue, type RewardQueue } from './reward-queue';
 
 /** A queue is null in a build without a server, or without ads or billing. */
 interface CreditQueues {

@@ -4,11 +4,11 @@ import {
   type PurchaseRefusalReason,
 } from '@cytally/domain';
 import { createStore } from 'zustand';
+import type { AvailableBilling, StorePurchase } from '@/services/billing';
+import { createAccountTask, type TaskOutcome } from '@/stores/account-task';
 import { formatCreditCount } from './format-credits';
 import type { RedemptionDependencies } from './redemption';
 import { getRequestRefusal } from './request-refusal';
-import type { AvailableBilling, StorePurchase } from '@/services/billing';
-import { createAccountTask, type TaskOutcome } from '@/stores/account-task';
 
 /** Why a purchase is still unfinished. Only `unconfirmed` is retried on a timer. */
 export type PurchaseStatus = 'pending' | 'unconfirmed' | 'other_account' | 'invalid';

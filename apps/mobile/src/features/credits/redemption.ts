@@ -1,7 +1,7 @@
-import type { BalanceCache } from './balance-query';
 import type { CreditService } from '@/services/credit-service';
 import type { AccountStore } from '@/stores/account-store';
 import type { Tone } from '@/theme';
+import type { BalanceCache } from './balance-query';
 
 /** What the exchange of a reward or a purchase for credits needs. */
 export interface RedemptionDependencies {

@@ -1,11 +1,11 @@
 import { SCHEMA_VERSION, storedRecordSchema, type RewardRefusalReason } from '@cytally/domain';
 import * as z from 'zod';
 import { createStore } from 'zustand';
+import { createAccountTask, type TaskOutcome } from '@/stores/account-task';
+import type { RecordStorage } from '@/stores/record-storage';
 import { formatCreditCount } from './format-credits';
 import type { RedemptionDependencies } from './redemption';
 import { getRequestRefusal } from './request-refusal';
-import { createAccountTask, type TaskOutcome } from '@/stores/account-task';
-import type { RecordStorage } from '@/stores/record-storage';
 
 const NOT_CONFIGURED: RewardRefusalReason = 'rewards_not_configured';
 const DAILY_LIMIT: RewardRefusalReason = 'daily_ad_limit';

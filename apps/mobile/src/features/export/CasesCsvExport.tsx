@@ -7,15 +7,15 @@ import {
 } from '@cytally/domain';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { createCaseListFile, type ExportProgress } from './create-export-file';
-import { ExportProblemNotice } from './ExportProblemNotice';
-import { ShareButton } from './ShareButton';
-import { useFileExport } from './use-file-export';
 import { ProgressBar, Text, useAnnouncement, type ButtonVariant } from '@/components';
 import type { ShareAnchor } from '@/services/file-service';
 import { useServices } from '@/services/services';
 import { useCases, useStores } from '@/stores/store-hooks';
 import { spacing } from '@/theme';
+import { createCaseListFile, type ExportProgress } from './create-export-file';
+import { ExportProblemNotice } from './ExportProblemNotice';
+import { ShareButton } from './ShareButton';
+import { useFileExport } from './use-file-export';
 
 interface CasesCsvExportProps {
   filter?: CaseFilter;

@@ -1,9 +1,9 @@
 import type { CaseFilter } from '@cytally/domain';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
+import { Button, ListGroup, Sheet, Text } from '@/components';
 import { CasesCsvExport } from './CasesCsvExport';
 import { NotesToggle } from './NotesToggle';
-import { Button, ListGroup, Sheet, Text } from '@/components';
 
 interface CasesExportButtonProps {
   filter: CaseFilter;

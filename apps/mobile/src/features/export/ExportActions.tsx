@@ -1,10 +1,10 @@
 import Eye from 'lucide-react-native/icons/eye';
 import { StyleSheet } from 'react-native';
+import { Button, Row, useAnnouncement } from '@/components';
+import type { ExportFormat, ShareAnchor } from '@/services/file-service';
 import { ExportProblemNotice } from './ExportProblemNotice';
 import { ShareButton } from './ShareButton';
 import type { ExportAction, ExportStatus } from './use-file-export';
-import { Button, Row, useAnnouncement } from '@/components';
-import type { ExportFormat, ShareAnchor } from '@/services/file-service';
 
 interface ExportActionsProps {
   format: ExportFormat;

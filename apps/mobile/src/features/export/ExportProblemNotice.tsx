@@ -1,6 +1,6 @@
-import type { ExportProblem } from './use-file-export';
 import { Notice, useAnnouncement } from '@/components';
 import type { ExportFormat } from '@/services/file-service';
+import type { ExportProblem } from './use-file-export';
 
 interface ExportProblemNoticeProps {
   problem: ExportProblem;

@@ -1,5 +1,9 @@
 import { buildReport, type SavedCase } from '@cytally/domain';
 import { useState } from 'react';
+import { Columns, ListGroup, Screen, SegmentedControl, type Segment } from '@/components';
+import { CaseRoute } from '@/features/routing/CaseRoute';
+import type { ExportFormat } from '@/services/file-service';
+import { useServices } from '@/services/services';
 import { CopyTextButton } from './CopyTextButton';
 import { createReportFile } from './create-export-file';
 import { ExportActions } from './ExportActions';
@@ -8,10 +12,6 @@ import { NotesToggle } from './NotesToggle';
 import { FilePreview } from './preview/FilePreview';
 import { useFileExport } from './use-file-export';
 import { useReportInsight } from './use-report-insight';
-import { Columns, ListGroup, Screen, SegmentedControl, type Segment } from '@/components';
-import { CaseRoute } from '@/features/routing/CaseRoute';
-import type { ExportFormat } from '@/services/file-service';
-import { useServices } from '@/services/services';
 
 const TITLE = 'Export';
 

@@ -1,9 +1,9 @@
 import { CELL_TYPES, type CellCode } from '@cytally/domain';
 import { Image, View } from 'react-native';
-import { getArtworkSizes } from './artwork-scale';
-import { MORPHOLOGY } from './morphology';
 import { Card, CellImage, Row, Text } from '@/components';
 import { createThemedStyles, spacing, useTheme, useWideLayout } from '@/theme';
+import { getArtworkSizes } from './artwork-scale';
+import { MORPHOLOGY } from './morphology';
 
 const RED_CELL_IMAGE = require('../../../assets/cells/red_cell.png');
 const POINTS_PER_MICROMETER = 8;

@@ -2,11 +2,11 @@ import { useLocalSearchParams } from 'expo-router';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Chip, ListGroup, ListRow, Notice, Row, Screen, Section, Text } from '@/components';
+import { spacing, useWideLayout } from '@/theme';
 import { getInitialSection, GUIDE_SECTIONS } from './guide-sections';
 import { GuideCard } from './GuideCard';
 import { SeriesOverview } from './SeriesOverview';
-import { Chip, ListGroup, ListRow, Notice, Row, Screen, Section, Text } from '@/components';
-import { spacing, useWideLayout } from '@/theme';
 
 const CELLS_WITHOUT_TILE = [
   { title: 'Promonocytes', subtitle: 'Count them as blasts.' },

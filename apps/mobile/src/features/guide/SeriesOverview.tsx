@@ -1,8 +1,8 @@
 import { CELL_TYPES, type CellCode } from '@cytally/domain';
 import { StyleSheet, View } from 'react-native';
-import { getArtworkSizes } from './artwork-scale';
 import { Card, CellImage, Row, Text } from '@/components';
 import { useWideLayout } from '@/theme';
+import { getArtworkSizes } from './artwork-scale';
 
 const POINTS_PER_MICROMETER = { narrow: 2.4, wide: 4.5 } as const;
 

@@ -8,14 +8,14 @@ import { CaseRow } from '@/features/cases/components/CaseRow';
 import { DraftCard } from '@/features/cases/components/DraftCard';
 import { NoCasesState } from '@/features/cases/components/NoCasesState';
 import { UnreadableRecordsNotice } from '@/features/cases/components/UnreadableRecordsNotice';
+import { AdBanner } from '@/features/credits/components/AdBanner';
+import { CreditBalanceRow } from '@/features/credits/components/CreditBalanceRow';
 import { ReviewNotice } from '@/features/sync/components/ReviewNotice';
 import { SyncPill } from '@/features/sync/components/SyncPill';
 import { useSyncRefreshControl } from '@/features/sync/use-sync-now';
 import { RECENT_CASE_COUNT } from '@/stores/case-store';
 import { useCases, useStores } from '@/stores/store-hooks';
 import { useOpenDrafts } from '@/stores/use-open-drafts';
-import { AdBanner } from '@/features/credits/components/AdBanner';
-import { CreditBalanceRow } from '@/features/credits/components/CreditBalanceRow';
 
 export function HomeScreen() {
   const recentEntries = useCases(useShallow((state) => state.entries.slice(0, RECENT_CASE_COUNT)));

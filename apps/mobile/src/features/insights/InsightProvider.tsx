@@ -1,11 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
-import { createInsightEngine, type InsightEngine } from './insight-engine';
-import { createInsightStore, type InsightStore } from './insight-store';
 import { createBalanceCache } from '@/features/credits/balance-query';
 import { useSyncEngine } from '@/features/sync/sync-context';
 import { useServices } from '@/services/services';
 import { useStores } from '@/stores/store-hooks';
+import { createInsightEngine, type InsightEngine } from './insight-engine';
+import { createInsightStore, type InsightStore } from './insight-store';
 
 interface InsightContextValue {
   store: InsightStore;

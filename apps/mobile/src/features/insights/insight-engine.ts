@@ -1,7 +1,7 @@
+import type { Stores } from '@/stores/load-stores';
 import { createInsightPull } from './insight-pull';
 import { createInsightQueue, type InsightQueueDependencies } from './insight-queue';
 import type { InsightStore } from './insight-store';
-import type { Stores } from '@/stores/load-stores';
 
 interface InsightEngineDependencies extends Pick<
   InsightQueueDependencies,

@@ -1,11 +1,11 @@
 import type { DoneInsight, SavedCase } from '@cytally/domain';
 import { useCallback, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useCases, useUser } from '@/stores/store-hooks';
+import { useIsOnline } from '@/stores/use-is-online';
 import { isBasedOnEarlierCount, selectCaseInsights, type CaseInsights } from './case-insights';
 import type { InsightEngine } from './insight-engine';
 import { useInsightContext } from './InsightProvider';
-import { useCases, useUser } from '@/stores/store-hooks';
-import { useIsOnline } from '@/stores/use-is-online';
 
 /** The current user's stored insights for a case, refreshed from the server while online. */
 export function useCaseInsights(caseId: string): CaseInsights {

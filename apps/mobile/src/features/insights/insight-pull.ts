@@ -1,10 +1,10 @@
 import { SCHEMA_VERSION, storedRecordSchema } from '@cytally/domain';
 import * as z from 'zod';
-import type { InsightStore } from './insight-store';
 import type { InsightService } from '@/services/insight-service';
 import type { AccountStore } from '@/stores/account-store';
 import { createAccountTask, type TaskOutcome } from '@/stores/account-task';
 import type { RecordStorage } from '@/stores/record-storage';
+import type { InsightStore } from './insight-store';
 
 const PAGE_SIZE = 50;
 

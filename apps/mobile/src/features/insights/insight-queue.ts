@@ -6,13 +6,13 @@ import {
 } from '@cytally/domain';
 import { onlineManager } from '@tanstack/react-query';
 import { createStore } from 'zustand';
-import type { InsightRequest, InsightStore } from './insight-store';
 import type { BalanceCache } from '@/features/credits/balance-query';
 import { getRequestRefusal } from '@/features/credits/request-refusal';
 import type { InsightService } from '@/services/insight-service';
 import type { AccountStore } from '@/stores/account-store';
 import { createAccountTask, type TaskOutcome } from '@/stores/account-task';
 import type { Environment } from '@/stores/case-actions';
+import type { InsightRequest, InsightStore } from './insight-store';
 
 export const CASE_NOT_UPLOADED = 'case_not_uploaded';
 

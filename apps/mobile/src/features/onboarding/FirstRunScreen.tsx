@@ -2,11 +2,11 @@ import type { CellCode } from '@cytally/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PROFESSIONAL_USE_DISCLAIMER } from './disclaimer';
 import { Button, CellImage, ListGroup, Row, Screen, Text, ToggleRow } from '@/components';
 import { useServices } from '@/services/services';
 import { useStores } from '@/stores/store-hooks';
 import { spacing, useLandscapePhoneLayout } from '@/theme';
+import { PROFESSIONAL_USE_DISCLAIMER } from './disclaimer';
 
 const HERO_CELLS: readonly { cellCode: CellCode; size: number }[] = [
   { cellCode: 'basophil', size: 44 },

@@ -6,15 +6,15 @@ import {
 } from '@cytally/domain';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { Button, ConfirmationSheet, Notice, Screen } from '@/components';
+import { CaseRoute } from '@/features/routing/CaseRoute';
+import type { CaseEntry } from '@/stores/case-store';
+import { useStores } from '@/stores/store-hooks';
 import { EmptyCountNotice } from './EmptyCountNotice';
 import { IdentifierField } from './form/IdentifierField';
 import { SpecimenFields } from './form/SpecimenFields';
 import { useCaseForm } from './form/use-case-form';
 import { WbcField } from './form/WbcField';
-import { Button, ConfirmationSheet, Notice, Screen } from '@/components';
-import { CaseRoute } from '@/features/routing/CaseRoute';
-import type { CaseEntry } from '@/stores/case-store';
-import { useStores } from '@/stores/store-hooks';
 
 const TITLE = 'Edit details';
 

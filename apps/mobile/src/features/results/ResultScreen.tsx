@@ -4,6 +4,10 @@ import Share from 'lucide-react-native/icons/share';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
+import { Button, Columns, ListGroup, ListRow, Row, Screen, Section } from '@/components';
+import { DraftRoute } from '@/features/routing/DraftRoute';
+import { useStores } from '@/stores/store-hooks';
+import { useWideLayout } from '@/theme';
 import { DeferredContent } from './DeferredContent';
 import { EditableResultTable } from './EditableResultTable';
 import { EmptyCountNotice } from './EmptyCountNotice';
@@ -12,10 +16,6 @@ import { SpecimenFields } from './form/SpecimenFields';
 import { useCaseForm } from './form/use-case-form';
 import { ResultSummary } from './ResultSummary';
 import { ResultTable } from './ResultTable';
-import { Button, Columns, ListGroup, ListRow, Row, Screen, Section } from '@/components';
-import { DraftRoute } from '@/features/routing/DraftRoute';
-import { useStores } from '@/stores/store-hooks';
-import { useWideLayout } from '@/theme';
 
 const SAVE_AND_NEXT_LABEL = 'Save and next';
 

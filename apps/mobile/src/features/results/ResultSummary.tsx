@@ -6,11 +6,11 @@ import {
   type MarrowValues,
 } from '@cytally/domain';
 import { memo } from 'react';
+import { Card } from '@/components';
 import { BloodChart } from './charts/BloodChart';
 import { MarrowCharts } from './charts/MarrowCharts';
 import { Figure, FigureRow } from './Figure';
 import { ThresholdNotices } from './ThresholdNotices';
-import { Card } from '@/components';
 
 interface ResultSummaryProps {
   differential: Differential;

@@ -1,11 +1,11 @@
 import { METHOD_NOTES, type Differential } from '@cytally/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Text } from '@/components';
+import { spacing } from '@/theme';
 import { CalculationGuide } from './CalculationGuide';
 import { AbsoluteCounts } from './table/AbsoluteCounts';
 import { CountTable } from './table/CountTable';
-import { Text } from '@/components';
-import { spacing } from '@/theme';
 
 interface ResultTableProps {
   differential: Differential;

@@ -8,9 +8,6 @@ import {
 } from '@cytally/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { CELL_SECTIONS } from './cell-sections';
-import { KeyPickerSheet } from './KeyPickerSheet';
-import { RESERVED_KEY_ACTIONS } from './reserved-key-actions';
 import {
   Button,
   CellImage,
@@ -24,6 +21,9 @@ import {
 } from '@/components';
 import { useSetting, useStores } from '@/stores/store-hooks';
 import { createThemedStyles, radii, spacing } from '@/theme';
+import { CELL_SECTIONS } from './cell-sections';
+import { KeyPickerSheet } from './KeyPickerSheet';
+import { RESERVED_KEY_ACTIONS } from './reserved-key-actions';
 
 function LargeKeyCap({ label }: { label: string }) {
   return (

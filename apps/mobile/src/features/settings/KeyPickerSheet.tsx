@@ -8,11 +8,11 @@ import {
 } from '@cytally/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyGrid } from './KeyGrid';
-import { RESERVED_KEY_ACTIONS } from './reserved-key-actions';
 import { Button, Notice, Row, Sheet, Text, useAnnouncement, useToast } from '@/components';
 import { useHardwareKeys } from '@/features/keyboard/use-hardware-keys';
 import { useSetting, useStores } from '@/stores/store-hooks';
+import { KeyGrid } from './KeyGrid';
+import { RESERVED_KEY_ACTIONS } from './reserved-key-actions';
 
 interface KeyPickerSheetProps {
   isVisible: boolean;

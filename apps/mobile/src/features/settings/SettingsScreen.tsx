@@ -1,8 +1,8 @@
+import { Columns, Screen, Section } from '@/components';
+import { AccountSection } from '@/features/account/settings/AccountSection';
 import { AboutSection } from './AboutSection';
 import { CountingSection } from './CountingSection';
 import { PreferenceCard } from './PreferenceCard';
-import { Columns, Screen, Section } from '@/components';
-import { AccountSection } from '@/features/account/settings/AccountSection';
 
 export function SettingsScreen() {
   return (

@@ -4,7 +4,6 @@ import Globe from 'lucide-react-native/icons/globe';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { View } from 'react-native';
-import { CELL_SECTIONS } from './cell-sections';
 import {
   CellImage,
   Columns,
@@ -18,6 +17,7 @@ import {
   ToggleRow,
 } from '@/components';
 import { useSetting, useStores } from '@/stores/store-hooks';
+import { CELL_SECTIONS } from './cell-sections';
 
 function formatNames(names: string[]): string {
   return names.map((name) => `“${name}”`).join(', ');

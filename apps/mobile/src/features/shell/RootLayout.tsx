@@ -6,18 +6,18 @@ import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { AccountQueryProvider } from './AccountQueryProvider';
-import { RootStack } from './RootStack';
-import { ThemeRoot } from './ThemeRoot';
 import { ToastProvider } from '@/components';
 import { AccountProvider } from '@/features/account/AccountProvider';
+import { CreditProvider } from '@/features/credits/CreditProvider';
+import { InsightProvider } from '@/features/insights/InsightProvider';
 import { SyncProvider } from '@/features/sync/SyncProvider';
 import { useServices } from '@/services/services';
 import { loadStores, type Stores } from '@/stores/load-stores';
 import { StoresContext } from '@/stores/store-hooks';
 import { fontAssets } from '@/theme';
-import { CreditProvider } from '@/features/credits/CreditProvider';
-import { InsightProvider } from '@/features/insights/InsightProvider';
+import { AccountQueryProvider } from './AccountQueryProvider';
+import { RootStack } from './RootStack';
+import { ThemeRoot } from './ThemeRoot';
 
 void SplashScreen.preventAutoHideAsync();
 

@@ -1,10 +1,10 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
+import { useServices } from '@/services/services';
+import { useStores } from '@/stores/store-hooks';
 import { createSyncEngine } from './engine/sync-engine';
 import { startSyncTriggers } from './engine/sync-triggers';
 import { SyncContext } from './sync-context';
-import { useServices } from '@/services/services';
-import { useStores } from '@/stores/store-hooks';
 
 interface SyncProviderProps {
   children: ReactNode;

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
-import { useSyncEngine } from './sync-context';
 import { useUser } from '@/stores/store-hooks';
 import { useTheme } from '@/theme';
+import { useSyncEngine } from './sync-context';
 
 /** `isSyncing` covers only a sync that the user started, so that polling shows no spinner. */
 export function useSyncNow() {

@@ -1,11 +1,11 @@
 import type { CaseRecord } from '@cytally/domain';
 import { useStore } from 'zustand';
+import { useCases, useUser } from '@/stores/store-hooks';
+import { useIsOnline } from '@/stores/use-is-online';
 import { isPendingFor } from './engine/push-cases';
 import { getUploadFailure, isCaseRefusal, type SyncStatus } from './engine/sync-status';
 import { useSyncEngine } from './sync-context';
 import { getSyncSummary, type SyncSummary } from './sync-summary';
-import { useCases, useUser } from '@/stores/store-hooks';
-import { useIsOnline } from '@/stores/use-is-online';
 
 const REFUSAL_MESSAGES = {
   rejected: 'The server did not accept this version of the case.',

@@ -7,9 +7,9 @@ import {
   type OverwrittenVersion,
   type SavedCase,
 } from '@cytally/domain';
-import { keepVersion } from './engine/keep-version';
 import type { CaseEntry } from '@/stores/case-store';
 import type { Stores } from '@/stores/load-stores';
+import { keepVersion } from './engine/keep-version';
 
 /** Saving such a working copy later would silently undo any of the actions in this file. */
 export function hasUnsavedChanges({ drafts }: Stores, caseId: string): boolean {

@@ -3,15 +3,15 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import { useEffect } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
+import { Icon, IconButton, Text, Touchable, useAnnouncement, useToast } from '@/components';
+import { useServices } from '@/services/services';
+import { useSetting } from '@/stores/store-hooks';
+import { createThemedStyles, radii, spacing } from '@/theme';
 import { useVoiceSession } from './use-voice-session';
 import { getVoiceBanner, type VoiceBanner } from './voice-banner';
 import type { VoiceTarget } from './voice-session';
 import { isVoiceOn } from './voice-state';
 import { VoicePromptSheet } from './VoicePromptSheet';
-import { Icon, IconButton, Text, Touchable, useAnnouncement, useToast } from '@/components';
-import { useServices } from '@/services/services';
-import { useSetting } from '@/stores/store-hooks';
-import { createThemedStyles, radii, spacing } from '@/theme';
 
 interface VoiceControlProps {
   target: VoiceTarget;

@@ -1,13 +1,13 @@
 import { getVocabulary, type CellCode, type VoiceLocale } from '@cytally/domain';
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import type { VoiceSession } from './voice-session';
-import type { VoicePrompt } from './voice-state';
 import { Button, CellImage, Row, Sheet, Text, useToast } from '@/components';
 import { restartHardwareKeys } from '@/features/keyboard/use-hardware-keys';
 import { useServices } from '@/services/services';
 import { useSetting } from '@/stores/store-hooks';
 import { spacing } from '@/theme';
+import type { VoiceSession } from './voice-session';
+import type { VoicePrompt } from './voice-state';
 
 interface VoicePromptSheetProps {
   session: VoiceSession;

@@ -1,10 +1,10 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { AppState } from 'react-native';
-import { createVoiceSession, type VoiceSession, type VoiceTarget } from './voice-session';
 import { useServices } from '@/services/services';
 import { useFeedback } from '@/stores/feedback';
 import { useStores } from '@/stores/store-hooks';
+import { createVoiceSession, type VoiceSession, type VoiceTarget } from './voice-session';
 
 /** Voice turns off when the screen loses the focus. `target` must not change. */
 export function useVoiceSession(target: VoiceTarget): VoiceSession {

@@ -1,5 +1,8 @@
 import type { CellCode, Panel, VoicePhrase, VoiceRevision } from '@cytally/domain';
 import { createStore } from 'zustand';
+import type { Recognizer, SpeechFailure, SpeechService } from '@/services/speech-service';
+import type { GiveFeedback } from '@/stores/feedback';
+import type { SettingsStore } from '@/stores/settings-store';
 import { createTranscriptCommitter } from './transcript-committer';
 import {
   isVoiceOn,
@@ -8,9 +11,6 @@ import {
   type VoiceState,
   type VoiceStatus,
 } from './voice-state';
-import type { Recognizer, SpeechFailure, SpeechService } from '@/services/speech-service';
-import type { GiveFeedback } from '@/stores/feedback';
-import type { SettingsStore } from '@/stores/settings-store';
 
 /** The count that voice enters cells into. It gives the feedback for cells and undo. */
 export interface VoiceTarget {

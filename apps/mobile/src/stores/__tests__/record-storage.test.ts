@@ -1,5 +1,5 @@
-import { createMemoryStorage } from '@test/fakes/memory-storage';
 import * as z from 'zod';
+import { createMemoryStorage } from '@test/fakes/memory-storage';
 import { createRecordStorage } from '../record-storage';
 
 const schema = z.object({ value: z.number() });

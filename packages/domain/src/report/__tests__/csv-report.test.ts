@@ -1,3 +1,5 @@
+import { parse } from 'csv-parse/sync';
+import fc from 'fast-check';
 import { buildSavedCase } from '@test/fixtures/cases';
 import {
   BLOOD_CASE,
@@ -6,8 +8,6 @@ import {
   REPORT_INSIGHT,
   SPECIAL_TEXTS,
 } from '@test/fixtures/reports';
-import { parse } from 'csv-parse/sync';
-import fc from 'fast-check';
 import { buildReport, CSV_HEADER, renderReportCsv, type ReportOptions } from '..';
 import type { SavedCase } from '../../cases/case';
 

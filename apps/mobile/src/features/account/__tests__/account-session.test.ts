@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { createSyncEngine } from '@/features/sync/engine/sync-engine';
+import { loadStores } from '@/stores/load-stores';
 import { createFakeAuth, FAKE_SIGN_IN_CODE } from '@test/fakes/fake-auth';
 import { createMemoryStorage } from '@test/fakes/memory-storage';
 import { buildCaseRecord, buildDraft, FIXTURE_TIME } from '@test/fixtures/cases';
 import { buildStorageEntries, type DeviceState } from '@test/fixtures/device-state';
 import { createAccountSession } from '../account-session';
-import { createSyncEngine } from '@/features/sync/engine/sync-engine';
-import { loadStores } from '@/stores/load-stores';
 
 const USER = { id: 'first', email: 'first@lab.example' };
 const OWNED = { ownerId: USER.id, syncState: 'synced', baseRevision: 1 } as const;

@@ -1,11 +1,11 @@
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { RefusalError } from '@/services/backend';
 import { advanceTime, renderApp, restartApp } from '@test/app/render-app';
 import { FAKE_SIGN_IN_CODE } from '@test/fakes/fake-auth';
 import { createFakeBackend } from '@test/fakes/fake-backend';
 import { buildCaseRecord, buildDraft } from '@test/fixtures/cases';
-import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { formatEmail } from '../format-email';
-import { RefusalError } from '@/services/backend';
 
 const USER = { id: 'first', email: 'first@lab.example' };
 const SHEET_ANIMATION_MS = 500;

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { RefusalError } from '@/services/backend';
+import { loadStores } from '@/stores/load-stores';
 import { createMemoryStorage } from '@test/fakes/memory-storage';
 import { buildCaseRecord, FIXTURE_TIME } from '@test/fixtures/cases';
 import { buildStorageEntries } from '@test/fixtures/device-state';
 import { formatDelay } from '../sign-in/countdown';
 import { createSignInFlow } from '../sign-in/sign-in-flow';
-import { RefusalError } from '@/services/backend';
-import { loadStores } from '@/stores/load-stores';
 
 const EMAIL = 'resident@lab.example';
 

@@ -7,6 +7,8 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
+import { ListGroup, ListRow, Section } from '@/components';
+import { useUser } from '@/stores/store-hooks';
 import { useAccountSession } from '../account-context';
 import { AccountAlertNotice } from '../AccountAlertNotice';
 import { formatEmail } from '../format-email';
@@ -15,8 +17,6 @@ import { AddCasesSheet } from './AddCasesSheet';
 import { ClearLocalDataSheet } from './ClearLocalDataSheet';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { SignOutSheet } from './SignOutSheet';
-import { ListGroup, ListRow, Section } from '@/components';
-import { useUser } from '@/stores/store-hooks';
 
 type SheetName = 'addCases' | 'signOut' | 'clearLocalData' | 'deleteAccount';
 

@@ -1,10 +1,10 @@
 import { formatCaseCount } from '@cytally/domain';
 import { useState } from 'react';
-import { CaseSelectionSheet } from '../CaseSelectionSheet';
-import type { AccountSheetProps } from './account-sheet-props';
 import { Button, useToast } from '@/components';
 import { useSyncEngine } from '@/features/sync/sync-context';
 import { useUser } from '@/stores/store-hooks';
+import { CaseSelectionSheet } from '../CaseSelectionSheet';
+import type { AccountSheetProps } from './account-sheet-props';
 
 /** Nothing is selected at first: these cases were left out once, and may be a colleague's. */
 export function AddCasesSheet({ isVisible, onClose }: AccountSheetProps) {

@@ -1,13 +1,13 @@
 import { formatCaseCount } from '@cytally/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import type { AccountSheetProps } from './account-sheet-props';
 import { ConfirmationSheet, Notice, useToast } from '@/components';
 import { CasesCsvExport } from '@/features/export/CasesCsvExport';
 import { useClearInsights } from '@/features/insights/insight-hooks';
 import { useSyncEngine } from '@/features/sync/sync-context';
 import { useServices } from '@/services/services';
 import { useCases, useUser } from '@/stores/store-hooks';
+import type { AccountSheetProps } from './account-sheet-props';
 
 const SIGNED_OUT_MESSAGE =
   'Removes the cases and unfinished counts that you can see on this device.';

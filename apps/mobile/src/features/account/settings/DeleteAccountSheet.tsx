@@ -1,10 +1,10 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
-import { useAccountAlert, useAccountSession } from '../account-context';
-import type { AccountSheetProps } from './account-sheet-props';
 import { ConfirmationSheet, Notice, Text, useToast } from '@/components';
 import { useUser } from '@/stores/store-hooks';
 import { useIsOnline } from '@/stores/use-is-online';
+import { useAccountAlert, useAccountSession } from '../account-context';
+import type { AccountSheetProps } from './account-sheet-props';
 
 export function DeleteAccountSheet({ isVisible, onClose }: AccountSheetProps) {
   const user = useUser();

@@ -1,8 +1,8 @@
 import { formatCaseCount } from '@cytally/domain';
-import { useAccountSession } from '../account-context';
-import type { AccountSheetProps } from './account-sheet-props';
 import { ConfirmationSheet, Notice, useToast } from '@/components';
 import { usePendingCount } from '@/features/sync/use-sync-status';
+import { useAccountSession } from '../account-context';
+import type { AccountSheetProps } from './account-sheet-props';
 
 export function SignOutSheet({ isVisible, onClose }: AccountSheetProps) {
   const session = useAccountSession();

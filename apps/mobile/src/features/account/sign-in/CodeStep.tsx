@@ -2,6 +2,9 @@ import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '@cytally/dom
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { Button, Row, Text, TextField, useToast } from '@/components';
+import { useIsOnline } from '@/stores/use-is-online';
+import { spacing, textRoles } from '@/theme';
 import { formatEmail } from '../format-email';
 import { formatDelay, useRemainingSeconds } from './countdown';
 import type { SignInFlow, SignInProblem } from './sign-in-flow';
@@ -9,9 +12,6 @@ import { SignInHeading } from './SignInHeading';
 import { SignInLayout } from './SignInLayout';
 import { SignInNotice } from './SignInNotice';
 import { UploadSummary } from './UploadSummary';
-import { Button, Row, Text, TextField, useToast } from '@/components';
-import { useIsOnline } from '@/stores/use-is-online';
-import { spacing, textRoles } from '@/theme';
 
 interface CodeStepProps {
   flow: SignInFlow;

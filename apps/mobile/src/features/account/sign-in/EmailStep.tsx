@@ -2,14 +2,14 @@ import { SIGN_IN_CODE_LENGTH } from '@cytally/domain';
 import Link from 'lucide-react-native/icons/link';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import { useStore } from 'zustand';
+import { Button, TextField } from '@/components';
+import { useIsOnline } from '@/stores/use-is-online';
 import { useRemainingSeconds } from './countdown';
 import type { SignInFlow } from './sign-in-flow';
 import { SignInHeading } from './SignInHeading';
 import { SignInLayout } from './SignInLayout';
 import { SignInNotice } from './SignInNotice';
 import { UploadSummary } from './UploadSummary';
-import { Button, TextField } from '@/components';
-import { useIsOnline } from '@/stores/use-is-online';
 
 interface EmailStepProps {
   flow: SignInFlow;

@@ -1,9 +1,9 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { formatDelay } from './countdown';
-import type { SignInProblem } from './sign-in-flow';
 import { Notice, useAnnouncement, type NoticeProps } from '@/components';
 import { useIsOnline } from '@/stores/use-is-online';
+import { formatDelay } from './countdown';
+import type { SignInProblem } from './sign-in-flow';
 
 interface SignInNoticeProps {
   problem: SignInProblem | null;

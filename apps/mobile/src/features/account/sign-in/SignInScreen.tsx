@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useAccountSession } from '../account-context';
-import { SignInSteps } from './SignInSteps';
 import { Button, EmptyState, navigateBack, Screen } from '@/components';
 import { useServices } from '@/services/services';
+import { useAccountSession } from '../account-context';
+import { SignInSteps } from './SignInSteps';
 
 /** The page that the e-mail links to opens this route with `?code=`. */
 export function SignInScreen() {

@@ -2,16 +2,16 @@ import { useIsFocused } from 'expo-router';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { Button, EmptyState, navigateBack, Screen, Skeleton, useToast } from '@/components';
+import type { AuthService } from '@/services/auth-service';
+import { useStores, useUser } from '@/stores/store-hooks';
+import { sizes } from '@/theme';
 import { useAccountAlert } from '../account-context';
 import type { AccountSession } from '../account-session';
 import { formatEmail } from '../format-email';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 import { createSignInFlow } from './sign-in-flow';
-import { Button, EmptyState, navigateBack, Screen, Skeleton, useToast } from '@/components';
-import type { AuthService } from '@/services/auth-service';
-import { useStores, useUser } from '@/stores/store-hooks';
-import { sizes } from '@/theme';
 
 interface SignInStepsProps {
   auth: AuthService;

@@ -2,9 +2,9 @@ import { formatCaseCount, formatInteger } from '@cytally/domain';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import { Button, ListGroup, ListRow } from '@/components';
 import { CaseSelectionSheet } from '../CaseSelectionSheet';
 import { useUnownedEntries } from '../unowned-cases';
-import { Button, ListGroup, ListRow } from '@/components';
 
 interface UploadSummaryProps {
   selectedIds: readonly string[];

@@ -9,11 +9,11 @@ import {
   type SignInRefusal,
 } from '@cytally/domain';
 import { createStore } from 'zustand';
+import { RefusalError } from '@/services/backend';
+import type { Stores } from '@/stores/load-stores';
 import type { SignInRequest } from '../account-session';
 import { listUnownedEntries } from '../unowned-cases';
 import { readPendingSignIn, removePendingSignIn, writePendingSignIn } from './pending-sign-in';
-import { RefusalError } from '@/services/backend';
-import type { Stores } from '@/stores/load-stores';
 
 export type SignInProblem = SignInRefusal | { reason: 'invalid_email' | 'unreachable' };
 

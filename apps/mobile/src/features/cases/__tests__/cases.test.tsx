@@ -1,9 +1,9 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { getTotalText, tapTile } from '@test/app/counter';
 import { advanceTime, renderApp, restartApp } from '@test/app/render-app';
 import { createMemoryStorage } from '@test/fakes/memory-storage';
 import { buildCaseRecord, buildDraft } from '@test/fixtures/cases';
 import { buildStorageEntries } from '@test/fixtures/device-state';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 const THREE_CASES = [
   buildCaseRecord({ identifier: 'H27-20417', completedAt: new Date(2027, 0, 5, 9).getTime() }),

@@ -6,6 +6,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Columns, Row, Screen } from '@/components';
+import { CaseInsightsSection } from '@/features/insights/components/CaseInsightsSection';
 import { ResultSummary } from '@/features/results/ResultSummary';
 import { ResultTable } from '@/features/results/ResultTable';
 import { CaseRoute } from '@/features/routing/CaseRoute';
@@ -16,7 +17,6 @@ import { useOpenDrafts } from '@/stores/use-open-drafts';
 import { CaseActions } from '../components/CaseActions';
 import { CaseFactsCard } from '../components/CaseFactsCard';
 import { DraftCard } from '../components/DraftCard';
-import { CaseInsightsSection } from '@/features/insights/components/CaseInsightsSection';
 
 const TITLE = 'Case';
 

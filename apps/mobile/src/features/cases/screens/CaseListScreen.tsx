@@ -5,11 +5,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CaseFilterBar } from '../components/CaseFilterBar';
-import { CaseListItem } from '../components/CaseListItem';
-import { DraftCard } from '../components/DraftCard';
-import { NoCasesState } from '../components/NoCasesState';
-import { UnreadableRecordsNotice } from '../components/UnreadableRecordsNotice';
 import { Button, EmptyState, Screen, SkeletonRows, Text, useAnnouncement } from '@/components';
 import { AdBanner } from '@/features/credits/components/AdBanner';
 import { CasesExportButton } from '@/features/export/CasesExportButton';
@@ -18,6 +13,11 @@ import type { CaseEntry } from '@/stores/case-store';
 import { useCases } from '@/stores/store-hooks';
 import { useOpenDrafts } from '@/stores/use-open-drafts';
 import { spacing } from '@/theme';
+import { CaseFilterBar } from '../components/CaseFilterBar';
+import { CaseListItem } from '../components/CaseListItem';
+import { DraftCard } from '../components/DraftCard';
+import { NoCasesState } from '../components/NoCasesState';
+import { UnreadableRecordsNotice } from '../components/UnreadableRecordsNotice';
 
 function formatMatchCount(matchCount: number, isFullyLoaded: boolean): string {
   const text = formatCaseCount(matchCount);

@@ -1,7 +1,7 @@
+import { act, screen } from 'expo-router/testing-library';
 import { openCounter, tapTile } from '@test/app/counter';
 import { pressKey } from '@test/app/keyboard';
 import { advanceTime } from '@test/app/render-app';
-import { act, screen } from 'expo-router/testing-library';
 
 describe.each(['ext12', 'marrow'])('work per counted cell on the %s panel', (panel) => {
   async function openCounterAndResetSpies() {

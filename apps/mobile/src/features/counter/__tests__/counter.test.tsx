@@ -1,9 +1,9 @@
-import { getTotalText, openCounter, tapTile, touchTile } from '@test/app/counter';
-import { pressKey } from '@test/app/keyboard';
-import { advanceTime, restartApp } from '@test/app/render-app';
 import { useKeepAwake } from 'expo-keep-awake';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
+import { getTotalText, openCounter, tapTile, touchTile } from '@test/app/counter';
+import { pressKey } from '@test/app/keyboard';
+import { advanceTime, restartApp } from '@test/app/render-app';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 

@@ -1,8 +1,8 @@
 import { getRecentSteps, type CellCode } from '@cytally/domain';
 import { StyleSheet, View } from 'react-native';
 import { CellImage, Text, Touchable } from '@/components';
-import { useCountState } from '../session/session-context';
 import { getStepLabel } from '../cell-labels';
+import { useCountState } from '../session/session-context';
 
 interface RecentStepsProps {
   onSelect: (cellCode: CellCode) => void;

@@ -2,9 +2,9 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Icon, Text, Touchable } from '@/components';
 import { createThemedStyles, radii, spacing } from '@/theme';
-import { selectLastStep, useCountSession, useCountState } from '../session/session-context';
 import { getStepLabel } from '../cell-labels';
 import type { CountSessionState } from '../session/count-session';
+import { selectLastStep, useCountSession, useCountState } from '../session/session-context';
 import { LiveText } from './LiveText';
 
 interface UndoButtonProps {

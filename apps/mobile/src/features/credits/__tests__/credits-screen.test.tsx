@@ -1,3 +1,5 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Text } from 'react-native';
 import { advanceTime, renderApp, restartApp } from '@test/app/render-app';
 import { createFakeBackend } from '@test/fakes/fake-backend';
 import { createFakeAds, createFakeBilling, createFakeCredits } from '@test/fakes/fake-credits';
@@ -5,8 +7,6 @@ import { ANA } from '@test/fakes/fake-device';
 import { createFakeNetwork } from '@test/fakes/fake-network';
 import { buildDraft } from '@test/fixtures/cases';
 import { buildBalance, buildLedgerRow } from '@test/fixtures/credits';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { Text } from 'react-native';
 
 const ADS_WITH_BANNER = { ...createFakeAds(), Banner: () => <Text>Banner ad</Text> };
 

@@ -1,11 +1,11 @@
 import { onlineManager, QueryClient } from '@tanstack/react-query';
+import { RefusalError } from '@/services/backend';
 import { createFakeBilling, createFakeCredits } from '@test/fakes/fake-credits';
 import { advanceTimers, ANA, BEN, createDeferred, loadFakeDevice } from '@test/fakes/fake-device';
 import { ACCOUNT_TOKEN, buildBalance } from '@test/fixtures/credits';
 import { createBalanceCache } from '../balance-query';
 import { createPurchaseQueue } from '../purchase-queue';
 import { createRewardQueue } from '../reward-queue';
-import { RefusalError } from '@/services/backend';
 
 const HOUR_MS = 3_600_000;
 const PURCHASE = { productId: 'credits_30', receipt: 'receipt-1', isPending: false };

@@ -1,8 +1,8 @@
 import { getTotalCredits, type Balance } from '@cytally/domain';
 import { router } from 'expo-router';
 import Coins from 'lucide-react-native/icons/coins';
-import { formatCreditCount } from '../format-credits';
 import { Button } from '@/components';
+import { formatCreditCount } from '../format-credits';
 
 /** For a header, so that the balance stays in view while the screen scrolls. */
 export function BalanceButton({ balance }: { balance: Balance }) {

@@ -1,9 +1,9 @@
 import { getTotalCredits, INSIGHT_COST, type Balance } from '@cytally/domain';
 import { View } from 'react-native';
-import { formatRefill } from '../format-credits';
 import { Card, Row, Skeleton, Text } from '@/components';
 import { useStores } from '@/stores/store-hooks';
 import { createThemedStyles, radii, spacing, textRoles } from '@/theme';
+import { formatRefill } from '../format-credits';
 
 interface BucketLegendProps {
   bucket: 'free' | 'paid';

@@ -1,12 +1,12 @@
 import { getTotalCredits, MONTHLY_FREE_CREDITS } from '@cytally/domain';
 import { router } from 'expo-router';
 import Coins from 'lucide-react-native/icons/coins';
-import { useBalanceQuery } from '../balance-query';
-import { formatBuckets } from '../format-credits';
 import { ListGroup, ListRow } from '@/components';
 import { useServices } from '@/services/services';
 import { useUser } from '@/stores/store-hooks';
 import { useIsOnline } from '@/stores/use-is-online';
+import { useBalanceQuery } from '../balance-query';
+import { formatBuckets } from '../format-credits';
 
 function useRowText(): { title: string; subtitle: string } {
   const { backend } = useServices();

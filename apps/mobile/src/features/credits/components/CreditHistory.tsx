@@ -1,9 +1,6 @@
 import type { Bucket, LedgerRow } from '@cytally/domain';
 import dayjs from 'dayjs';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { getLedgerRowTitle } from '../format-credits';
-import { useHistoryQuery } from '../history-query';
-import { RetryNotice } from './RetryNotice';
 import {
   Button,
   formatRecentDate,
@@ -16,6 +13,9 @@ import {
 } from '@/components';
 import type { CreditService } from '@/services/credit-service';
 import { useIsOnline } from '@/stores/use-is-online';
+import { getLedgerRowTitle } from '../format-credits';
+import { useHistoryQuery } from '../history-query';
+import { RetryNotice } from './RetryNotice';
 
 interface CreditHistoryProps {
   service: CreditService;

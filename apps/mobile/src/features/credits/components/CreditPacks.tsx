@@ -2,16 +2,16 @@ import { PACK_SIZES, PRODUCT_IDS, type Balance, type ProductId } from '@cytally/
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useStore } from 'zustand';
+import { Button, Notice, Section, Text } from '@/components';
+import type { AvailableBilling } from '@/services/billing';
+import { useServices } from '@/services/services';
+import { useIsOnline } from '@/stores/use-is-online';
 import { useCreditQueues } from '../CreditProvider';
 import type { PurchaseQueue } from '../purchase-queue';
 import { useOfferMutation } from '../use-offer-mutation';
 import { PackPicker } from './PackPicker';
 import { PurchaseNotice } from './PurchaseNotice';
 import { RetryNotice } from './RetryNotice';
-import { Button, Notice, Section, Text } from '@/components';
-import type { AvailableBilling } from '@/services/billing';
-import { useServices } from '@/services/services';
-import { useIsOnline } from '@/stores/use-is-online';
 
 interface CreditPacksProps {
   userId: string;

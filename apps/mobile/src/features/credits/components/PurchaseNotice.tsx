@@ -1,7 +1,7 @@
 import { PACK_SIZES } from '@cytally/domain';
 import Clock from 'lucide-react-native/icons/clock';
-import type { PurchaseStatus, UnfinishedPurchase } from '../purchase-queue';
 import { Notice } from '@/components';
+import type { PurchaseStatus, UnfinishedPurchase } from '../purchase-queue';
 
 const NOTICE_TEXTS: Record<PurchaseStatus, { state: string; message: string }> = {
   pending: {

@@ -3,14 +3,14 @@ import dayjs from 'dayjs';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import Clock from 'lucide-react-native/icons/clock';
 import { useStore } from 'zustand';
-import { useCreditQueues } from '../CreditProvider';
-import { formatCreditCount } from '../format-credits';
-import type { RewardQueue } from '../reward-queue';
-import { useOfferMutation } from '../use-offer-mutation';
 import { Badge, formatDay, ListGroup, ListRow, Notice, useToast } from '@/components';
 import type { AvailableAdService } from '@/services/ad-service';
 import { useServices } from '@/services/services';
 import { useIsOnline } from '@/stores/use-is-online';
+import { useCreditQueues } from '../CreditProvider';
+import { formatCreditCount } from '../format-credits';
+import type { RewardQueue } from '../reward-queue';
+import { useOfferMutation } from '../use-offer-mutation';
 
 interface RewardedAdCardProps {
   userId: string;

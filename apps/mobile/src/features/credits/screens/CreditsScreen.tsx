@@ -4,12 +4,6 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Coins from 'lucide-react-native/icons/coins';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useBalanceQuery } from '../balance-query';
-import { BalanceCard, BalanceCardSkeleton } from '../components/BalanceCard';
-import { CreditHistory } from '../components/CreditHistory';
-import { CreditPacks } from '../components/CreditPacks';
-import { RetryNotice } from '../components/RetryNotice';
-import { RewardedAdCard } from '../components/RewardedAdCard';
 import {
   Button,
   Columns,
@@ -24,6 +18,12 @@ import type { CreditService } from '@/services/credit-service';
 import { useServices } from '@/services/services';
 import { useUser } from '@/stores/store-hooks';
 import { useIsOnline } from '@/stores/use-is-online';
+import { useBalanceQuery } from '../balance-query';
+import { BalanceCard, BalanceCardSkeleton } from '../components/BalanceCard';
+import { CreditHistory } from '../components/CreditHistory';
+import { CreditPacks } from '../components/CreditPacks';
+import { RetryNotice } from '../components/RetryNotice';
+import { RewardedAdCard } from '../components/RewardedAdCard';
 
 function AccountCredits({ service, userId }: { service: CreditService; userId: string }) {
   const isOnline = useIsOnline();

@@ -1,11 +1,11 @@
 import { EMPTY_CASE_FILTER, type CaseRecord } from '@cytally/domain';
+import { parse } from 'csv-parse/sync';
+import { loadStores } from '@/stores/load-stores';
 import { createFakeFiles } from '@test/fakes/fake-files';
 import { createMemoryStorage } from '@test/fakes/memory-storage';
 import { buildCaseRecord, FIXTURE_TIME } from '@test/fixtures/cases';
 import { buildStorageEntries } from '@test/fixtures/device-state';
-import { parse } from 'csv-parse/sync';
 import { createCaseListFile } from '../create-export-file';
-import { loadStores } from '@/stores/load-stores';
 
 const ENVIRONMENT = { getNow: () => FIXTURE_TIME, createId: () => 'unused' };
 

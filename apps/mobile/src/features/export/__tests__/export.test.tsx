@@ -1,15 +1,15 @@
 import type { SavedCase } from '@cytally/domain';
+import { setStringAsync } from 'expo-clipboard';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { View } from 'react-native';
+import { INSIGHT_DISCLAIMER } from '@/features/insights/disclaimer';
 import { advanceTime, renderApp } from '@test/app/render-app';
 import { createFakeBackend } from '@test/fakes/fake-backend';
 import { createFakeInsights } from '@test/fakes/fake-credits';
 import { buildCaseRecord, buildSavedCase } from '@test/fixtures/cases';
 import { buildInsight } from '@test/fixtures/credits';
 import { BLOOD_CASE } from '@test/fixtures/reports';
-import { setStringAsync } from 'expo-clipboard';
-import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { View } from 'react-native';
-import { INSIGHT_DISCLAIMER } from '@/features/insights/disclaimer';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 

@@ -1,9 +1,9 @@
 import { listCsvRecords, type Report } from '@cytally/domain';
 import { StyleSheet, View } from 'react-native';
-import { PreviewRow } from './PreviewRow';
-import { PreviewText } from './PreviewText';
 import { Divider } from '@/components';
 import { spacing } from '@/theme';
+import { PreviewRow } from './PreviewRow';
+import { PreviewText } from './PreviewText';
 
 const COLUMN_WIDTHS = [40, 76, 48];
 

@@ -2,12 +2,12 @@ import { CSV_COLUMNS, getReportFileName, type Report } from '@cytally/domain';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import { View } from 'react-native';
-import { CsvPreview } from './CsvPreview';
-import { ReportPreview } from './ReportPreview';
 import { Icon, Row, Text } from '@/components';
 import type { ExportFormat } from '@/services/file-service';
 import { useServices } from '@/services/services';
 import { createThemedStyles, radii, spacing } from '@/theme';
+import { CsvPreview } from './CsvPreview';
+import { ReportPreview } from './ReportPreview';
 
 interface FilePreviewProps {
   report: Report;

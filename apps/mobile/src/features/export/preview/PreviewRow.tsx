@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { PreviewText } from './PreviewText';
 import { Row } from '@/components';
 import { createThemedStyles, radii, spacing } from '@/theme';
+import { PreviewText } from './PreviewText';
 
 interface PreviewRowProps {
   label: string;

@@ -13,10 +13,10 @@ import {
 } from '@cytally/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { PreviewText } from './PreviewText';
-import { ReportPreviewTable } from './ReportPreviewTable';
 import { Row } from '@/components';
 import { createThemedStyles, spacing } from '@/theme';
+import { PreviewText } from './PreviewText';
+import { ReportPreviewTable } from './ReportPreviewTable';
 
 function LabeledLine({ label, children }: { label: string; children: ReactNode }) {
   const styles = useThemedStyles();

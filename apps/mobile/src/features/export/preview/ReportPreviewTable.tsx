@@ -1,7 +1,7 @@
 import { CONCENTRATION_UNIT, listReportRows, type Report, type ReportRow } from '@cytally/domain';
 import { View } from 'react-native';
-import { PreviewRow } from './PreviewRow';
 import { useTheme } from '@/theme';
+import { PreviewRow } from './PreviewRow';
 
 interface ValueColumn {
   heading: string;

@@ -1,3 +1,4 @@
+import { RefusalError } from '@/services/backend';
 import { advanceTimers, ANA, BEN, createDeferred } from '@test/fakes/fake-device';
 import { toFailedInsight, toRunningInsight } from '@test/fixtures/credits';
 import {
@@ -8,7 +9,6 @@ import {
   setOnline,
   thirdCase,
 } from './insight-device';
-import { RefusalError } from '@/services/backend';
 
 const DAY_MS = 86_400_000;
 

@@ -1,12 +1,12 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { RefusalError } from '@/services/backend';
 import { advanceTime, renderApp } from '@test/app/render-app';
 import { createFakeBackend } from '@test/fakes/fake-backend';
 import { createFakeCredits, createFakeInsights } from '@test/fakes/fake-credits';
 import { ANA } from '@test/fakes/fake-device';
 import { buildCaseRecord, MARROW_COUNTS } from '@test/fixtures/cases';
 import { buildBalance, buildInsight, toFailedInsight } from '@test/fixtures/credits';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { INSIGHT_DISCLAIMER } from '../disclaimer';
-import { RefusalError } from '@/services/backend';
 
 const OWNED = { ownerId: ANA.id, syncState: 'pending' };
 const ownedRecord = buildCaseRecord({}, OWNED);

@@ -3,11 +3,11 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Coins from 'lucide-react-native/icons/coins';
 import Play from 'lucide-react-native/icons/play';
 import { useState } from 'react';
-import type { InsightBlocker } from '../insight-requirements';
 import { Button, ConfirmationSheet, navigateBack } from '@/components';
 import { useSyncEngine } from '@/features/sync/sync-context';
 import type { CaseEntry } from '@/stores/case-store';
 import { useStores, useUser } from '@/stores/store-hooks';
+import type { InsightBlocker } from '../insight-requirements';
 
 interface BlockerActionProps {
   blocker: InsightBlocker;

@@ -6,8 +6,8 @@ import {
   type Balance,
   type SavedCase,
 } from '@cytally/domain';
-import type { InsightBlocker } from '../insight-requirements';
 import { formatDay, Notice } from '@/components';
+import type { InsightBlocker } from '../insight-requirements';
 
 interface BlockerNoticeProps {
   blocker: InsightBlocker;

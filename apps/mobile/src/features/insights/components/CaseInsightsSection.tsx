@@ -1,10 +1,10 @@
 import type { SavedCase } from '@cytally/domain';
+import { Section } from '@/components';
 import { useCaseInsights } from '../insight-hooks';
 import { useInsightContext } from '../InsightProvider';
 import { InsightDisclaimer } from './InsightDisclaimer';
 import { InsightList } from './InsightList';
 import { ProgressNotice } from './ProgressNotice';
-import { Section } from '@/components';
 
 /** Renders nothing for a case without an insight or a request. */
 export function CaseInsightsSection({ savedCase }: { savedCase: SavedCase }) {

@@ -1,10 +1,10 @@
 import { formatCellCount, type DoneInsight, type SavedCase } from '@cytally/domain';
 import History from 'lucide-react-native/icons/history';
 import { StyleSheet } from 'react-native';
-import { isBasedOnEarlierCount } from '../case-insights';
-import { InsightSection } from './InsightSection';
 import { formatDateTime, ListGroup, Notice, Row, Text } from '@/components';
 import { spacing } from '@/theme';
+import { isBasedOnEarlierCount } from '../case-insights';
+import { InsightSection } from './InsightSection';
 
 interface InsightCardProps {
   insight: DoneInsight;

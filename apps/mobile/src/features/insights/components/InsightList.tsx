@@ -1,9 +1,9 @@
 import { formatCellCount, type DoneInsight, type SavedCase } from '@cytally/domain';
 import { useIsFocused } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
+import { formatDateTime } from '@/components';
 import { DisclosureRow } from './DisclosureRow';
 import { InsightCard } from './InsightCard';
-import { formatDateTime } from '@/components';
 
 interface InsightListProps {
   /** Newest first. */

@@ -1,5 +1,5 @@
-import { INSIGHT_SECTIONS } from './InsightSection';
 import { ListGroup, ListRow } from '@/components';
+import { INSIGHT_SECTIONS } from './InsightSection';
 
 /** What a credit buys, shown before a case has an insight. */
 export function InsightPreview() {

@@ -1,5 +1,5 @@
-import { InsightSection } from './InsightSection';
 import { ListGroup, Skeleton } from '@/components';
+import { InsightSection } from './InsightSection';
 
 const SECTION_NAMES = ['summary', 'interpretations', 'followUps'] as const;
 

@@ -1,6 +1,6 @@
+import { Button } from '@/components';
 import type { InsightEngine } from '../insight-engine';
 import { useIsConnected } from '../insight-hooks';
-import { Button } from '@/components';
 
 /** Replaces the Generate button while a request is queued or running. */
 export function ProgressButton({ queue }: { queue: InsightEngine['queue'] }) {

@@ -1,11 +1,11 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import { Button, Notice, useAnnouncement } from '@/components';
+import { useIsOnline } from '@/stores/use-is-online';
 import type { InsightProgress } from '../case-insights';
 import type { InsightEngine } from '../insight-engine';
 import { useIsConnected } from '../insight-hooks';
 import { FAILURE_MESSAGES, getRefusalMessage } from '../insight-messages';
-import { Button, Notice, useAnnouncement } from '@/components';
-import { useIsOnline } from '@/stores/use-is-online';
 
 interface ProgressNoticeProps {
   progress: InsightProgress;

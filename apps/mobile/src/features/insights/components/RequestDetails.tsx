@@ -8,13 +8,13 @@ import {
 import { router } from 'expo-router';
 import Coins from 'lucide-react-native/icons/coins';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { DisclosureRow } from './DisclosureRow';
-import { InsightInputTable } from './InsightInputTable';
 import { ListGroup, ListRow } from '@/components';
 import { formatCreditCount } from '@/features/credits/format-credits';
 import { useUser } from '@/stores/store-hooks';
 import { useIsOnline } from '@/stores/use-is-online';
 import { useWideLayout } from '@/theme';
+import { DisclosureRow } from './DisclosureRow';
+import { InsightInputTable } from './InsightInputTable';
 
 interface RequestDetailsProps {
   savedCase: SavedCase;

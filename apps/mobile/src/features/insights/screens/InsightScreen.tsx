@@ -1,4 +1,10 @@
 import { useStore } from 'zustand';
+import { Columns, Screen, useAnnouncement } from '@/components';
+import { useBalanceQuery } from '@/features/credits/balance-query';
+import { BalanceButton } from '@/features/credits/components/BalanceButton';
+import { CaseRoute } from '@/features/routing/CaseRoute';
+import type { CaseEntry } from '@/stores/case-store';
+import { useStores, useUser } from '@/stores/store-hooks';
 import { isBasedOnEarlierCount, isInProgress } from '../case-insights';
 import { BlockerAction } from '../components/BlockerAction';
 import { BlockerNotice } from '../components/BlockerNotice';
@@ -14,12 +20,6 @@ import { RequestDetails } from '../components/RequestDetails';
 import { useCaseInsights } from '../insight-hooks';
 import { getInsightBlocker } from '../insight-requirements';
 import { useInsightContext } from '../InsightProvider';
-import { Columns, Screen, useAnnouncement } from '@/components';
-import { useBalanceQuery } from '@/features/credits/balance-query';
-import { BalanceButton } from '@/features/credits/components/BalanceButton';
-import { CaseRoute } from '@/features/routing/CaseRoute';
-import type { CaseEntry } from '@/stores/case-store';
-import { useStores, useUser } from '@/stores/store-hooks';
 
 const TITLE = 'AI insight';
 

@@ -1,5 +1,5 @@
-import { advanceTime, renderApp, restartApp } from '@test/app/render-app';
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { advanceTime, renderApp, restartApp } from '@test/app/render-app';
 
 const FRESH_INSTALL = { settings: { disclaimerAcceptedAt: null } };
 

@@ -1,9 +1,9 @@
 import { createWorkingCopy } from '@cytally/domain';
+import { router } from 'expo-router';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { getTotalText, openCounter, tapTile } from '@test/app/counter';
 import { advanceTime, renderApp, restartApp } from '@test/app/render-app';
 import { buildCaseRecord, buildDraft, buildEventLog, MARROW_COUNTS } from '@test/fixtures/cases';
-import { router } from 'expo-router';
-import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import * as bloodChartModule from '../charts/BloodChart';
 
 const BLOOD_COUNTS = { segmented_neutrophil: 33, band: 1, lymphocyte: 66 };

@@ -1,7 +1,7 @@
 import { TEXT_LIMITS } from '@cytally/domain';
 import { Controller } from 'react-hook-form';
-import type { CaseForm } from './use-case-form';
 import { TextField, type TextFieldProps } from '@/components';
+import type { CaseForm } from './use-case-form';
 
 export interface LimitedFieldProps extends Omit<TextFieldProps, 'value' | 'ref'> {
   form: CaseForm;

@@ -3,9 +3,9 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { Chip, Row, SegmentedControl, useToast } from '@/components';
 import { appendPhrase, hasPhrase, PHRASE_CATEGORIES, removePhrase } from './note-phrases';
 import type { CaseForm } from './use-case-form';
-import { Chip, Row, SegmentedControl, useToast } from '@/components';
 
 interface QuickPhrasesProps {
   form: CaseForm;

@@ -6,8 +6,8 @@ import {
   parseWbcInput,
 } from '@cytally/domain';
 import { useController, useWatch } from 'react-hook-form';
-import type { CaseForm } from './use-case-form';
 import { Button, Notice, SegmentedControl, Text, TextField } from '@/components';
+import type { CaseForm } from './use-case-form';
 
 interface WbcFieldProps {
   form: CaseForm;

@@ -6,10 +6,10 @@ import {
   type Differential,
 } from '@cytally/domain';
 import { StyleSheet, View } from 'react-native';
-import { Figure, FigureRow } from '../Figure';
-import { CellName, TableRow, TableText } from './TableRow';
 import { Card, Text } from '@/components';
 import { spacing } from '@/theme';
+import { Figure, FigureRow } from '../Figure';
+import { CellName, TableRow, TableText } from './TableRow';
 
 /** Renders nothing without a WBC. */
 export function AbsoluteCounts({ differential }: { differential: Differential }) {

@@ -8,6 +8,7 @@ import {
   type DifferentialGroup,
   type DifferentialRow,
 } from '@cytally/domain';
+import { Card, GroupLabel, Row } from '@/components';
 import {
   CellName,
   describeProportion,
@@ -17,7 +18,6 @@ import {
   TableRow,
   TableText,
 } from './TableRow';
-import { Card, GroupLabel, Row } from '@/components';
 
 interface CountTableProps {
   differential: Differential;

@@ -1,8 +1,8 @@
 import { DEFAULT_KEY_MAP, assignKey } from '@cytally/domain';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
 import { openCounter, tapTile } from '@test/app/counter';
 import { pressKey } from '@test/app/keyboard';
 import { advanceTime, renderApp, restartApp } from '@test/app/render-app';
-import { fireEvent, screen, within } from 'expo-router/testing-library';
 
 async function pressControl(role: string, name: string | RegExp, container = screen) {
   fireEvent.press(container.getByRole(role, { name }));

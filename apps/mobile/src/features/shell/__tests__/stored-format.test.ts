@@ -2,8 +2,6 @@
 import { balanceSchema, replayEventLog } from '@cytally/domain';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { hydrate, QueryClient } from '@tanstack/react-query';
-import { createMemoryStorage } from '@test/fakes/memory-storage';
-import storedRecords from '@test/fixtures/stored-format-1.json';
 import { readPendingSignIn } from '@/features/account/sign-in/pending-sign-in';
 import { createRewardQueue } from '@/features/credits/reward-queue';
 import { createInsightPull } from '@/features/insights/insight-pull';
@@ -11,6 +9,8 @@ import { createInsightStore } from '@/features/insights/insight-store';
 import { readPullCursor } from '@/features/sync/engine/pull-cursor';
 import { loadAutoLabelStore } from '@/stores/auto-label-store';
 import { loadStores } from '@/stores/load-stores';
+import { createMemoryStorage } from '@test/fakes/memory-storage';
+import storedRecords from '@test/fixtures/stored-format-1.json';
 
 const USER_ID = '0b7f6c1e-52a4-4d0c-9a57-3e1f8d2c6b90';
 

@@ -1,8 +1,8 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { CaseRemoteError } from '@/services/case-remote';
 import { buildSavedCase } from '@test/fixtures/cases';
 import { startSyncTriggers } from '../engine/sync-triggers';
 import { connectDevice, connectTwoDevices, syncInOrder, USER } from './sync-setup';
-import { CaseRemoteError } from '@/services/case-remote';
 
 beforeEach(() => jest.useFakeTimers());
 

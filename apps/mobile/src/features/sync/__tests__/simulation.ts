@@ -1,3 +1,4 @@
+import { CaseRemoteError } from '@/services/case-remote';
 import {
   createFakeCaseRemote,
   createFakeCaseServer,
@@ -7,7 +8,6 @@ import { createMemoryStorage } from '@test/fakes/memory-storage';
 import { createSyncDevice, type SyncDevice } from '@test/fixtures/sync-device';
 import { OVERLAP_MICROS } from '../engine/pull-cases';
 import { USER } from './sync-setup';
-import { CaseRemoteError } from '@/services/case-remote';
 
 export const DEVICE_COUNT = 3;
 

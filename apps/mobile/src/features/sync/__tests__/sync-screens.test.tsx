@@ -1,10 +1,10 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { RefreshControl } from 'react-native';
 import { advanceTime, renderApp } from '@test/app/render-app';
 import { createFakeBackend } from '@test/fakes/fake-backend';
 import { createFakeNetwork } from '@test/fakes/fake-network';
 import { buildCaseRecord } from '@test/fixtures/cases';
 import { buildOwnedRecord } from '@test/fixtures/sync-cases';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { RefreshControl } from 'react-native';
 
 const user = { id: 'resident', email: 'resident@lab.example' };
 

@@ -1,3 +1,4 @@
+import { CaseRemoteError } from '@/services/case-remote';
 import {
   createFakeCaseRemote,
   createFakeCaseServer,
@@ -6,7 +7,6 @@ import {
 } from '@test/fakes/fake-case-remote';
 import type { DeviceState } from '@test/fixtures/device-state';
 import { createSyncDevice } from '@test/fixtures/sync-device';
-import { CaseRemoteError } from '@/services/case-remote';
 
 export const USER = { id: 'user-a', email: 'a@lab.example' };
 export const OTHER_USER = { id: 'user-b', email: 'b@lab.example' };

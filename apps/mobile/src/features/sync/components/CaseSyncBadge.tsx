@@ -1,8 +1,8 @@
-import { useConflictCopies, useOverwrittenVersions } from '../use-review-items';
-import { useRefusalMessage } from '../use-sync-status';
 import { Badge } from '@/components';
 import type { CaseEntry } from '@/stores/case-store';
 import { useUser } from '@/stores/store-hooks';
+import { useConflictCopies, useOverwrittenVersions } from '../use-review-items';
+import { useRefusalMessage } from '../use-sync-status';
 
 interface CaseSyncBadgeProps {
   entry: CaseEntry;

@@ -2,13 +2,13 @@ import { getVersionExpiry, type OverwrittenVersion } from '@cytally/domain';
 import { router } from 'expo-router';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import History from 'lucide-react-native/icons/history';
+import { Button, formatDateTime, formatDay, Notice } from '@/components';
+import type { CaseEntry } from '@/stores/case-store';
+import { useUser } from '@/stores/store-hooks';
 import { useConflictCopies, useOverwrittenVersions } from '../use-review-items';
 import { useSyncNow } from '../use-sync-now';
 import { useRefusalMessage } from '../use-sync-status';
 import { LocalCaseNotice } from './LocalCaseNotice';
-import { Button, formatDateTime, formatDay, Notice } from '@/components';
-import type { CaseEntry } from '@/stores/case-store';
-import { useUser } from '@/stores/store-hooks';
 
 interface CaseSyncNoticesProps {
   entry: CaseEntry;

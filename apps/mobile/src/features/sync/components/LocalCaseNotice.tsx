@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { PHASE_APPEARANCES } from '../sync-appearance';
-import { useSyncEngine } from '../sync-context';
 import { Button, ConfirmationSheet, Notice } from '@/components';
 import type { User } from '@/services/auth-service';
+import { PHASE_APPEARANCES } from '../sync-appearance';
+import { useSyncEngine } from '../sync-context';
 
 interface LocalCaseNoticeProps {
   caseId: string;

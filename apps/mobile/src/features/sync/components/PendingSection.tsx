@@ -1,11 +1,11 @@
 import { formatInteger, getCaseLabel, type CaseRecord } from '@cytally/domain';
 import { router } from 'expo-router';
 import Trash2 from 'lucide-react-native/icons/trash-2';
+import { formatDateTime, Icon, ListGroup, ListRow, Section, Text } from '@/components';
+import { useCases, useUser } from '@/stores/store-hooks';
 import { isPendingFor } from '../engine/push-cases';
 import { PHASE_APPEARANCES } from '../sync-appearance';
 import { useRefusalMessage } from '../use-sync-status';
-import { formatDateTime, Icon, ListGroup, ListRow, Section, Text } from '@/components';
-import { useCases, useUser } from '@/stores/store-hooks';
 
 const MAX_ROW_COUNT = 10;
 

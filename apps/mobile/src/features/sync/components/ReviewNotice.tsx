@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
-import { useConflictCopies, useOverwrittenVersions } from '../use-review-items';
 import { Button, Notice } from '@/components';
+import { useConflictCopies, useOverwrittenVersions } from '../use-review-items';
 
 /** Tells the user on Home about conflict copies, and about overwritten versions not yet opened. */
 export function ReviewNotice() {

@@ -2,8 +2,8 @@ import { getCaseLabel, getVersionExpiry } from '@cytally/domain';
 import { router } from 'expo-router';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import History from 'lucide-react-native/icons/history';
-import { useConflictCopies, useOverwrittenVersions } from '../use-review-items';
 import { formatDateTime, formatDay, ListGroup, ListRow, Section } from '@/components';
+import { useConflictCopies, useOverwrittenVersions } from '../use-review-items';
 
 /** Also the only way to an overwritten version whose case has been deleted. */
 export function ReviewSection() {

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
+import { Badge, Touchable } from '@/components';
 import { PHASE_APPEARANCES } from '../sync-appearance';
 import { useSyncSummary } from '../use-sync-status';
-import { Badge, Touchable } from '@/components';
 
 export function SyncPill() {
   const { phase, label } = useSyncSummary();

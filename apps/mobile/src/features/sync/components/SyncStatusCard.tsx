@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { PHASE_APPEARANCES } from '../sync-appearance';
-import { useSyncNow } from '../use-sync-now';
-import { useSyncStatus, useSyncSummary } from '../use-sync-status';
 import { Button, Card, formatDateTime, Icon, Row, Text, useAnnouncement } from '@/components';
 import { useServices } from '@/services/services';
 import { useIsOnline } from '@/stores/use-is-online';
 import { radii, spacing, useTheme } from '@/theme';
+import { PHASE_APPEARANCES } from '../sync-appearance';
+import { useSyncNow } from '../use-sync-now';
+import { useSyncStatus, useSyncSummary } from '../use-sync-status';
 
 function SyncNowButton() {
   const { isSyncing, syncNow } = useSyncNow();

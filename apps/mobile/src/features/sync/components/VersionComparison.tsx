@@ -1,8 +1,8 @@
 import { getCaseLabel, type SavedCase } from '@cytally/domain';
 import { View } from 'react-native';
-import { listComparisonRows } from '../comparison-rows';
 import { formatDateTime, ListGroup, Text } from '@/components';
 import { createThemedStyles, spacing } from '@/theme';
+import { listComparisonRows } from '../comparison-rows';
 
 interface VersionComparisonProps {
   /** Undefined when the case has been deleted. */

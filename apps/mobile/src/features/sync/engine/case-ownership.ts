@@ -1,7 +1,7 @@
 import { isVisibleTo } from '@cytally/domain';
+import type { Stores } from '@/stores/load-stores';
 import { removePullCursor } from './pull-cursor';
 import { isPendingFor } from './push-cases';
-import type { Stores } from '@/stores/load-stores';
 
 /** Sets the owner of the working copies and overwritten versions that `isSelected` accepts. */
 async function transferRelatedRecords(

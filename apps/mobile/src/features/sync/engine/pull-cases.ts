@@ -1,9 +1,9 @@
 import * as z from 'zod';
+import type { PagePosition, PageRequest, RemoteCase } from '@/services/case-remote';
 import { readPullCursor, writePullCursor, type PullCursor } from './pull-cursor';
 import { limitRequestTime } from './request-timeout';
 import { storePulledCases } from './store-pulled-cases';
 import type { SyncSession } from './sync-session';
-import type { PagePosition, PageRequest, RemoteCase } from '@/services/case-remote';
 
 export const PAGE_SIZE = 50;
 

@@ -5,9 +5,9 @@ import {
   type CaseDocument,
   type CaseRecord,
 } from '@cytally/domain';
+import type { RemoteCase } from '@/services/case-remote';
 import { keepVersion } from './keep-version';
 import type { SyncSession } from './sync-session';
-import type { RemoteCase } from '@/services/case-remote';
 
 /**
  * A case of a deleted account can be uploaded to a new account on one device, while another device

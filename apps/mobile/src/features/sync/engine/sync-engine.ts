@@ -1,12 +1,12 @@
 import { getVersionExpiry } from '@cytally/domain';
 import { createStore } from 'zustand';
+import type { CaseRemote } from '@/services/case-remote';
+import type { Stores } from '@/stores/load-stores';
 import { adoptCases, clearLocalData, releaseCases } from './case-ownership';
 import { pullCases } from './pull-cases';
 import { listDueCaseIds, pushBatch, pushCases } from './push-cases';
 import { createSyncSession, type SyncSession } from './sync-session';
 import { getFailureReason, INITIAL_SYNC_STATUS, isCaseRefusal } from './sync-status';
-import type { CaseRemote } from '@/services/case-remote';
-import type { Stores } from '@/stores/load-stores';
 
 export type UploadOutcome = 'synced' | 'refused' | 'unreachable';
 

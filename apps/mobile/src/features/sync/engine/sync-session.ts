@@ -1,6 +1,6 @@
-import type { SyncStatusStore } from './sync-status';
 import type { CaseRemote } from '@/services/case-remote';
 import type { Stores } from '@/stores/load-stores';
+import type { SyncStatusStore } from './sync-status';
 
 interface SessionDependencies {
   userId: string;

@@ -1,6 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import type { SyncEngine } from './sync-engine';
 import type { Stores } from '@/stores/load-stores';
+import type { SyncEngine } from './sync-engine';
 
 const POLL_INTERVAL_MS = 30_000;
 

@@ -8,11 +8,11 @@ import {
   type CaseRecord,
   type UploadPlan,
 } from '@cytally/domain';
+import { CaseRemoteError, type CaseTransaction } from '@/services/case-remote';
 import { keepVersion } from './keep-version';
 import { limitRequestTime } from './request-timeout';
 import type { SyncSession } from './sync-session';
 import { getFailureReason, type UploadFailureReason } from './sync-status';
-import { CaseRemoteError, type CaseTransaction } from '@/services/case-remote';
 
 export type UploadResult =
   | {

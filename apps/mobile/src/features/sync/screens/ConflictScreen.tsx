@@ -4,9 +4,6 @@ import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Replace from 'lucide-react-native/icons/replace';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import { UnsavedChangesNotice } from '../components/UnsavedChangesNotice';
-import { VersionComparison } from '../components/VersionComparison';
-import { applyConflictCopy, hasUnsavedChanges, keepConflictCopy } from '../version-actions';
 import {
   Button,
   ConfirmationSheet,
@@ -21,6 +18,9 @@ import {
 import { CaseRoute } from '@/features/routing/CaseRoute';
 import type { CaseEntry } from '@/stores/case-store';
 import { useCaseEntry, useStores } from '@/stores/store-hooks';
+import { UnsavedChangesNotice } from '../components/UnsavedChangesNotice';
+import { VersionComparison } from '../components/VersionComparison';
+import { applyConflictCopy, hasUnsavedChanges, keepConflictCopy } from '../version-actions';
 
 const TITLE = 'Compare versions';
 

@@ -2,10 +2,6 @@ import { getVersionExpiry, VERSION_RETENTION_DAYS, type OverwrittenVersion } fro
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
 import { useEffect, useState } from 'react';
-import { UnsavedChangesNotice } from '../components/UnsavedChangesNotice';
-import { VersionComparison } from '../components/VersionComparison';
-import { useOverwrittenVersions } from '../use-review-items';
-import { discardVersion, hasUnsavedChanges, restoreVersion } from '../version-actions';
 import {
   Button,
   ConfirmationSheet,
@@ -16,6 +12,10 @@ import {
   useToast,
 } from '@/components';
 import { useCaseEntry, useCases, useStores } from '@/stores/store-hooks';
+import { UnsavedChangesNotice } from '../components/UnsavedChangesNotice';
+import { VersionComparison } from '../components/VersionComparison';
+import { useOverwrittenVersions } from '../use-review-items';
+import { discardVersion, hasUnsavedChanges, restoreVersion } from '../version-actions';
 
 const TITLE = 'Replaced edit';
 

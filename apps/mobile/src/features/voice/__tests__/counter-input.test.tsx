@@ -1,10 +1,10 @@
+import { router } from 'expo-router';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { AppState, DeviceEventEmitter } from 'react-native';
 import { getTotalText, openCounter, tapTile } from '@test/app/counter';
 import { pressKey } from '@test/app/keyboard';
 import { advanceTime } from '@test/app/render-app';
 import { fakeKeyboardModule } from '@test/fakes/fake-keyboard';
-import { router } from 'expo-router';
-import { act, fireEvent, screen, within } from 'expo-router/testing-library';
-import { AppState, DeviceEventEmitter } from 'react-native';
 
 async function pressControl(role: string, name: string | RegExp) {
   fireEvent.press(screen.getByRole(role, { name }));
