@@ -1,6 +1,6 @@
 import { getVocabulary, PANEL_CELLS, VOICE_LOCALES } from '@cytally/domain';
-import { emitFinal, emitInterim, startNativeVoice } from '@test/app/native-voice';
 import fc from 'fast-check';
+import { emitFinal, emitInterim, startNativeVoice } from '@test/app/native-voice';
 
 jest.mock('expo-speech-recognition', () => ({
   ExpoSpeechRecognitionModule: jest.requireActual('@test/fakes/fake-speech-module')

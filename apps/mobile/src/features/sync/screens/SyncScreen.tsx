@@ -1,11 +1,11 @@
 import { formatCaseCount } from '@cytally/domain';
+import { Notice, Screen } from '@/components';
 import { PendingSection } from '../components/PendingSection';
 import { ReviewSection } from '../components/ReviewSection';
 import { SyncGuideSection } from '../components/SyncGuideSection';
 import { SyncStatusCard } from '../components/SyncStatusCard';
 import { useSyncRefreshControl } from '../use-sync-now';
 import { useSyncStatus } from '../use-sync-status';
-import { Notice, Screen } from '@/components';
 
 export function SyncScreen() {
   const unreadableCount = useSyncStatus((status) => status.unreadableCount);
