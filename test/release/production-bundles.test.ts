@@ -5,7 +5,7 @@ const EXPORT_TIMEOUT_MS = 30 * 60_000;
 let bundles: Awaited<ReturnType<typeof exportBundles>>;
 
 beforeAll(async () => {
-  bundles = await exportBundles();
+  bundles = await exportBundles('javascript');
 }, EXPORT_TIMEOUT_MS);
 
 describe.each(PLATFORMS)('the %s bundle', (platform) => {
