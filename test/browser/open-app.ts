@@ -35,7 +35,7 @@ export async function seedDevice(page: Page, { device = {}, entries = [] }: Open
   await page.evaluate(writeStorageEntries, JSON.stringify(allEntries));
 }
 
-export async function waitForFirstScreen(page: Page) {
+async function waitForFirstScreen(page: Page) {
   await page.waitForFunction(() => Boolean(document.getElementById('root')?.textContent));
 }
 

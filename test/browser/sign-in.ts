@@ -9,7 +9,7 @@ import { openApp, seedDevice, type OpenAppOptions } from './open-app';
  * Creates an account on the running backend and stores its session in the page, without starting
  * the app. A second page with the same `email` is a second device of that user.
  */
-export async function seedSession(page: Page, email?: string): Promise<User> {
+async function seedSession(page: Page, email?: string): Promise<User> {
   const { client, user } = await createSignedInClient(email);
   const key = `firebase:authUser:${client.auth.config.apiKey}:[DEFAULT]`;
   const value = JSON.stringify(client.auth.currentUser);

@@ -1,5 +1,6 @@
 import { expect, openApp, test } from '../browser';
 import { openCounter } from '../browser/counter';
+import { pressKey, typeKeys } from '../browser/keyboard';
 import { createTouchscreen } from '../browser/touch';
 import { PUBLISHED_BLOOD_COUNTS } from '../fixtures/cases';
 
@@ -93,13 +94,13 @@ test('taps that go on past the target press nothing on the sheet', async ({ page
 test('a run of smears needs no touch', async ({ page }) => {
   await openCounter(page, { counts: { band: 99 } });
 
-  await page.keyboard.press('f');
-  await page.keyboard.press('Enter');
+  await pressKey(page, 'f');
+  await pressKey(page, 'Enter');
   await expect(page.getByTestId('identifier-input')).toBeFocused();
-  await page.keyboard.type('H27-1');
-  await page.keyboard.press('Enter');
+  await typeKeys(page, 'H27-1');
+  await pressKey(page, 'Enter');
   await expect(page.getByTestId('counter-total')).toHaveText('0');
-  await page.keyboard.press('s');
+  await pressKey(page, 's');
 
   await expect(page.getByTestId('counter-total')).toHaveText('1');
 });

@@ -1,5 +1,6 @@
 import { expect, openApp, test } from '../browser';
 import { openCounter } from '../browser/counter';
+import { pressKey, typeKeys } from '../browser/keyboard';
 import { buildDraft } from '../fixtures/cases';
 
 const ANC_COUNTS = { segmented_neutrophil: 33, band: 1, lymphocyte: 66 };
@@ -13,7 +14,7 @@ test('acceptance check 5: 60 myeloid and 20 erythroid cells give an M:E ratio of
   page,
 }) => {
   await openCounter(page, { panel: 'marrow', target: 500 });
-  await page.keyboard.type('xrvcdf'.repeat(10) + '1234'.repeat(5));
+  await typeKeys(page, 'xrvcdf'.repeat(10) + '1234'.repeat(5));
 
   await page.getByTestId('finish-count').click();
 
@@ -22,17 +23,17 @@ test('acceptance check 5: 60 myeloid and 20 erythroid cells give an M:E ratio of
 
 test('a run of smears needs only the keyboard', async ({ page }) => {
   await openCounter(page, { counts: { band: 99 } });
-  await page.keyboard.press('f');
+  await pressKey(page, 'f');
   await expect(page.getByTestId('continue-count')).toBeEnabled();
-  await page.keyboard.press('Enter');
+  await pressKey(page, 'Enter');
   await expect(page.getByTestId('identifier-input')).toBeFocused();
 
-  await page.keyboard.type('H27-20931');
-  await page.keyboard.press('Enter');
+  await typeKeys(page, 'H27-20931');
+  await pressKey(page, 'Enter');
 
   await expect(page.getByText('Case saved')).toBeVisible();
   await expect(page.getByTestId('counter-total')).toHaveText('0');
-  await page.keyboard.type('fs');
+  await typeKeys(page, 'fs');
   await expect(page.getByTestId('counter-total')).toHaveText('2');
   await page.goto('/cases');
   await expect(page.getByRole('button', { name: 'H27-20931' })).toBeVisible();

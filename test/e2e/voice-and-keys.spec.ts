@@ -1,5 +1,6 @@
 import { expect, test } from '../browser';
 import { openCounter } from '../browser/counter';
+import { pressKey } from '../browser/keyboard';
 import { sayWords, toggleVoice } from '../browser/voice';
 
 test('spoken cells count, and no banner moves a tile', async ({ page }) => {
@@ -22,13 +23,13 @@ test('a remapped key counts its cell, and the previous key does not', async ({ p
   await page.goto('/settings/keys');
   await page.getByRole('button', { name: 'Lymphocyte, key S' }).click();
   await page.getByText('Key for Lymphocyte').waitFor();
-  await page.keyboard.press('Numpad7');
+  await pressKey(page, 'Numpad7');
   await page.getByText('Key for Lymphocyte').waitFor({ state: 'hidden' });
 
   await page.goto(counterUrl);
   await page.getByTestId('counter-total').waitFor();
-  await page.keyboard.press('s');
-  await page.keyboard.press('Numpad7');
+  await pressKey(page, 's');
+  await pressKey(page, 'Numpad7');
 
   await expect(page.getByTestId('counter-total')).toHaveText('2');
   await expect(page.getByTestId('undo-event')).toContainText('Lymph');
@@ -42,7 +43,7 @@ test('a counted cell plays its decoded sound file', async ({ page }) => {
   });
   await openCounter(page, {}, { settings: { sounds: 'pitch' } });
 
-  await page.keyboard.press('f');
+  await pressKey(page, 'f');
 
   await expect(page.locator('body')).toHaveAttribute('data-sound-duration', '0.08');
 });

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { scaleText } from './scale-text';
 
 interface Display {
@@ -39,6 +39,7 @@ const TABLET: Display = {
 const MAX_FULL_LENGTH_HEIGHT = 4000;
 const STABLE_LAYOUT_MS = 120;
 const LAYOUT_TIMEOUT_MS = 2000;
+const INSETS_TIMEOUT_MS = 60_000;
 
 function createVariants(colorScheme: Variant['colorScheme']): Variant[] {
   return [PHONE, SMALL_PHONE, LANDSCAPE_PHONE, TABLET].map((display) => ({
@@ -90,22 +91,37 @@ function measureScrollOverflow(): number {
   return Math.max(0, ...overflows);
 }
 
+/** Runs in the page. react-native-safe-area-context reads the insets from this element's padding. */
+function readSafeAreaInsets(): Display['insets'] {
+  const style = getComputedStyle(document.querySelector('[style*=safe-area-inset]'));
+  const [top, right, bottom, left] = ['top', 'right', 'bottom', 'left'].map((side) =>
+    parseFloat(style.getPropertyValue(`padding-${side}`)),
+  );
+  return { top, right, bottom, left };
+}
+
 /** Returns a function that shows the page in a variant and waits for the layout. */
 export async function createVariantSwitcher(page: Page) {
   // The safe-area override lasts as long as its session.
   const session = await page.context().newCDPSession(page);
 
-  return async function showVariant(variant: Variant) {
-    const { width, height, insets, colorScheme, fontScale } = variant;
-    if (fontScale) await page.evaluate(scaleText, fontScale);
-    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-    await page.emulateMedia({ colorScheme });
+  async function setDisplay({ width, height, insets }: Display) {
     await page.setViewportSize({ width, height });
-    await waitForStableLayout(page);
+    // The resize is asynchronous, so the override is repeated until the page has its insets.
+    await expect(async () => {
+      await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+      await waitForStableLayout(page);
+      expect(await page.evaluate(readSafeAreaInsets)).toEqual(insets);
+    }).toPass({ timeout: INSETS_TIMEOUT_MS });
+  }
+
+  return async function showVariant(variant: Variant) {
+    if (variant.fontScale) await page.evaluate(scaleText, variant.fontScale);
+    await page.emulateMedia({ colorScheme: variant.colorScheme });
+    await setDisplay(variant);
     if (!variant.isFullLength) return;
 
-    const fullHeight = height + (await page.evaluate(measureScrollOverflow));
-    await page.setViewportSize({ width, height: Math.min(fullHeight, MAX_FULL_LENGTH_HEIGHT) });
-    await waitForStableLayout(page);
+    const fullHeight = variant.height + (await page.evaluate(measureScrollOverflow));
+    await setDisplay({ ...variant, height: Math.min(fullHeight, MAX_FULL_LENGTH_HEIGHT) });
   };
 }

@@ -30,12 +30,12 @@ export function findLowContrast(root: Element): string[] {
   }
 
   function getLuminance([red, green, blue]: Color): number {
-    const linearize = (value: number) =>
+    const linearizeChannel = (value: number) =>
       value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
     return (
-      0.2126 * linearize(red / 255) +
-      0.7152 * linearize(green / 255) +
-      0.0722 * linearize(blue / 255)
+      0.2126 * linearizeChannel(red / 255) +
+      0.7152 * linearizeChannel(green / 255) +
+      0.0722 * linearizeChannel(blue / 255)
     );
   }
 

@@ -1,12 +1,11 @@
 import { assignKey, DEFAULT_KEY_MAP } from '@cytally/domain';
 import type { Page } from '@playwright/test';
+import { pressKey } from '../../browser/keyboard';
 import type { Scenario } from '../scenario';
-
-const SHEET_ANIMATION_MS = 300;
 
 async function openSheet(page: Page, buttonName: string) {
   await page.getByRole('button', { name: buttonName }).click();
-  await page.waitForTimeout(SHEET_ANIMATION_MS);
+  await page.locator('[aria-modal=true]').last().waitFor();
 }
 
 export const scenarios: Scenario[] = [
@@ -24,7 +23,7 @@ export const scenarios: Scenario[] = [
     url: '/settings/keys',
     async prepare(page) {
       await openSheet(page, 'Lymphocyte, key S');
-      await page.keyboard.press('f');
+      await pressKey(page, 'f');
       await page.getByRole('button', { name: 'Swap keys' }).waitFor();
     },
   },

@@ -6,7 +6,6 @@ import { buildDraft, MARROW_COUNTS } from '../../fixtures/cases';
 import type { Scenario } from '../scenario';
 
 const BLOOD_COUNTS = { segmented_neutrophil: 48, band: 3, lymphocyte: 25, monocyte: 6, nrbc: 2 };
-const SHEET_ANIMATION_MS = 300;
 
 function getCounterOptions(panel: Panel) {
   const draft =
@@ -47,7 +46,6 @@ function createDeviceScenario(name: string, state: DevSpeechState, expectedText:
       );
       await toggleVoice(page);
       await page.getByText(expectedText).waitFor();
-      await page.waitForTimeout(SHEET_ANIMATION_MS);
     },
   };
 }
