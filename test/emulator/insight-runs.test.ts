@@ -8,16 +8,15 @@ import {
   addCreditUser,
   createCreditServer,
   getRefusalReason,
+  REFUNDED_LEDGER,
+  SPENT_LEDGER,
   startBlockedRun,
+  UNSPENT_LEDGER,
   type CreditServer,
   type CreditUser,
 } from './support/credit-server';
 
 jest.mock('firebase-functions/logger');
-
-const UNSPENT_LEDGER = ['monthly free 5'];
-const SPENT_LEDGER = [...UNSPENT_LEDGER, 'spend free -1'];
-const REFUNDED_LEDGER = [...SPENT_LEDGER, 'refund free 1'];
 
 let server: CreditServer;
 let user: CreditUser;

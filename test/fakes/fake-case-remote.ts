@@ -68,7 +68,7 @@ export function createFakeCaseRemote(server = createFakeCaseServer()) {
     if (controls.failure) throw new CaseRemoteError(controls.failure);
   }
 
-  async function read<Result>(getResult: () => Result): Promise<Result> {
+  async function readServer<Result>(getResult: () => Result): Promise<Result> {
     await passStep('read');
     const result = getResult();
     controls.readCount += Array.isArray(result) ? Math.max(result.length, 1) : 1;
@@ -105,17 +105,17 @@ export function createFakeCaseRemote(server = createFakeCaseServer()) {
     },
     createCases: (userId, documents) =>
       remote.runTransaction(userId, async ({ setCase }) => documents.forEach(setCase)),
-    getCase: (userId, caseId) => read(() => server.getCases(userId).get(caseId) ?? null),
-    getLatestCase: (userId) => read(() => server.listSince(userId, 0).at(-1) ?? null),
+    getCase: (userId, caseId) => readServer(() => server.getCases(userId).get(caseId) ?? null),
+    getLatestCase: (userId) => readServer(() => server.listSince(userId, 0).at(-1) ?? null),
     listCases: (userId, { sinceMicros, after, pageSize }) =>
-      read(() =>
+      readServer(() =>
         server
           .listSince(userId, sinceMicros)
           .filter((remoteCase) => !after || comparePositions(remoteCase, after) > 0)
           .slice(0, pageSize),
       ),
     sumRevisions: (userId, sinceMicros) =>
-      read(() =>
+      readServer(() =>
         server
           .listSince(userId, sinceMicros)
           .reduce((sum, remoteCase) => sum + getRevision(remoteCase), 0),

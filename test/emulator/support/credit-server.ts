@@ -13,6 +13,11 @@ import { buildSavedCase } from '../../fixtures/cases';
 import { MODEL_ANSWER } from '../../fixtures/chat-completions';
 import { createActiveUser, createTestProject } from './admin';
 
+/** What `readLedger` returns for a new account before, during and after a failed insight. */
+export const UNSPENT_LEDGER = ['monthly free 5'];
+export const SPENT_LEDGER = [...UNSPENT_LEDGER, 'spend free -1'];
+export const REFUNDED_LEDGER = [...SPENT_LEDGER, 'refund free 1'];
+
 /** Lowers a balance through the ledger, as `count` earlier insights would have. */
 export function spendCredits(
   firestore: Firestore,

@@ -38,9 +38,9 @@ function getRepeatedFailure(errorCode: ErrorCode | null, isOnDevice: boolean): S
 /** Resolves when the native module has stopped, so that its `end` reaches no later listener. */
 function abortRecognition(): Promise<void> {
   return new Promise((resolve) => {
-    const subscription = speechModule.addListener('end', finish);
-    const timer = setTimeout(finish, ABORT_TIMEOUT_MS);
-    function finish() {
+    const subscription = speechModule.addListener('end', finishAbort);
+    const timer = setTimeout(finishAbort, ABORT_TIMEOUT_MS);
+    function finishAbort() {
       subscription.remove();
       clearTimeout(timer);
       resolve();

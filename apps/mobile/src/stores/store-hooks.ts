@@ -1,4 +1,4 @@
-import { isVisibleTo, type Draft, type Settings } from '@cytally/domain';
+import type { Settings } from '@cytally/domain';
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 import type { User } from '@/services/auth-service';
@@ -28,14 +28,6 @@ export function useCases<Slice>(selectSlice: (state: CaseState) => Slice): Slice
 /** Undefined when the case is deleted, unknown, another user's or not yet loaded. */
 export function useCaseEntry(caseId: string): CaseEntry | undefined {
   return useCases((state) => state.entries.find((entry) => entry.savedCase.id === caseId));
-}
-
-/** Re-renders on every change of the draft, so the Counter does not use it. */
-export function useDraft(draftId: string): Draft | undefined {
-  const userId = useUser()?.id ?? null;
-  return useStore(useStores().drafts, (state) =>
-    state.drafts.find((draft) => draft.id === draftId && isVisibleTo(draft, userId)),
-  );
 }
 
 export function useHasFailedWrite(): boolean {

@@ -21,10 +21,7 @@ function createTextSchema(maxLength: number) {
 
 export const MAX_TARGET = MAX_EVENT_COUNT + ADDITIONAL_CELL_COUNT;
 
-export const cellCountsSchema = z.partialRecord(
-  z.enum(CELL_CODES),
-  z.int().min(0).max(MAX_EVENT_COUNT),
-);
+const cellCountsSchema = z.partialRecord(z.enum(CELL_CODES), z.int().min(0).max(MAX_EVENT_COUNT));
 
 /** The fields that a draft and a saved case share. */
 export const countSchema = z.object({
@@ -62,7 +59,7 @@ export const savedCaseSchema = countSchema.extend({
 });
 export type SavedCase = z.infer<typeof savedCaseSchema>;
 
-export const tombstoneSchema = savedCaseSchema
+const tombstoneSchema = savedCaseSchema
   .pick({ id: true, createdAt: true, updatedAt: true })
   .extend({ deleted: z.literal(true) });
 export type Tombstone = z.infer<typeof tombstoneSchema>;

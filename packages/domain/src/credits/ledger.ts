@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { timestampSchema } from '../stored-record';
 
-export const BUCKETS = ['free', 'paid'] as const;
+const BUCKETS = ['free', 'paid'] as const;
 export type Bucket = (typeof BUCKETS)[number];
 
 /** `users/{uid}/ledger/{id}`. Only the server writes a row, and it never changes one. */

@@ -20,7 +20,7 @@ export const insightSectionsSchema = z.object({
 });
 export type InsightSections = z.infer<typeof insightSectionsSchema>;
 
-export const INSIGHT_FAILURE_REASONS = [
+const INSIGHT_FAILURE_REASONS = [
   'model_error',
   'model_timeout',
   'model_refusal',

@@ -29,7 +29,7 @@ export interface ReportFigure extends ReportDetail {
 }
 
 /** In the device's time zone, such as "8 Jan 2027, 10:30 UTC+01:00". */
-export function formatReportDate(timestamp: number): string {
+function formatReportDate(timestamp: number): string {
   return dayjs(timestamp).format('D MMM YYYY, HH:mm [UTC]Z');
 }
 

@@ -3,9 +3,9 @@ import { CELL_CODES, CELL_TYPES } from '../catalog/cell-types';
 import { MODES } from '../catalog/panels';
 import { SCHEMA_VERSION, storedRecordSchema, timestampSchema } from '../stored-record';
 
-export const THEME_PREFERENCES = ['light', 'dark', 'system'] as const;
-export const HAPTIC_STRENGTHS = ['off', 'light', 'medium', 'strong'] as const;
-export const SOUND_MODES = ['off', 'click', 'pitch'] as const;
+const THEME_PREFERENCES = ['light', 'dark', 'system'] as const;
+const HAPTIC_STRENGTHS = ['off', 'light', 'medium', 'strong'] as const;
+const SOUND_MODES = ['off', 'click', 'pitch'] as const;
 export const VOICE_LOCALES = ['en-US', 'es-ES', 'fr-FR', 'de-DE', 'pt-BR'] as const;
 
 const setupTargetSchema = z.literal([100, 200, 500]).nullable();

@@ -4,7 +4,7 @@ import { getEditId, mergeEditIds } from './case-edit';
 import { haveSameFindings } from './compare-cases';
 
 /** A losing edit becomes a conflict copy when it is less than this much older than the winner. */
-export const CONFLICT_WINDOW_MS = 60_000;
+const CONFLICT_WINDOW_MS = 60_000;
 
 type Version = Pick<CaseRecord, 'content' | 'editIds'>;
 

@@ -3,7 +3,7 @@ import { parsePhrases, type VoiceContext, type VoicePhrase } from './parse-trans
 import { splitWords } from './split-words';
 
 /** How long a phrase must stay unchanged in interim results before it is committed. */
-export const STABILITY_TIMEOUT_MS = 400;
+const STABILITY_TIMEOUT_MS = 400;
 /** The timeout of a phrase that the next word could change. A longer silence is a pause. */
 export const EXTENDED_TIMEOUT_MS = 900;
 /** After this long without a result, a recognizer no longer revises its last words. */

@@ -3,7 +3,7 @@ import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { CreditService } from '@/services/credit-service';
 
-export const HISTORY_PAGE_SIZE = 10;
+const HISTORY_PAGE_SIZE = 10;
 
 function parseRows({ pages }: InfiniteData<unknown[]>): LedgerRow[] {
   return ledgerRowSchema.array().parse(pages.flat());

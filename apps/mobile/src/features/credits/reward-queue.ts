@@ -23,7 +23,7 @@ interface RewardState {
 
 export type RewardQueue = ReturnType<typeof createRewardQueue>;
 
-export function getRewardKey(userId: string): string {
+function getRewardKey(userId: string): string {
   return `rewards:${userId}`;
 }
 

@@ -40,7 +40,7 @@ export interface InsightState {
 
 export type InsightStore = ReturnType<typeof createInsightStore>;
 
-export function getRequestKey({ ownerId, caseId }: InsightRequest): string {
+function getRequestKey({ ownerId, caseId }: InsightRequest): string {
   return `${REQUEST_KEY_PREFIX}${ownerId}:${caseId}`;
 }
 

@@ -5,17 +5,17 @@ export interface Markup {
 
 type Interpolation = string | number | Markup | readonly Markup[] | false | null;
 
-function serialize(value: Interpolation): string {
+function serializeValue(value: Interpolation): string {
   if (value === false || value === null) return '';
   if (typeof value !== 'object') {
     return String(value).replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
   }
-  return 'source' in value ? value.source : value.map(serialize).join('');
+  return 'source' in value ? value.source : value.map(serializeValue).join('');
 }
 
 /** A template tag that escapes every interpolated string, so that no caller can forget to. */
 export function markup(literals: TemplateStringsArray, ...values: Interpolation[]): Markup {
-  const parts = literals.map((literal, index) => literal + serialize(values[index] ?? null));
+  const parts = literals.map((literal, index) => literal + serializeValue(values[index] ?? null));
   return { source: parts.join('') };
 }
 

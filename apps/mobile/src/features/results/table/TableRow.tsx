@@ -42,7 +42,7 @@ interface TableValueProps extends TextProps {
   column: keyof typeof COLUMN_WIDTHS;
 }
 
-export function TableValue({ column, ...textProps }: TableValueProps) {
+function TableValue({ column, ...textProps }: TableValueProps) {
   const styles = useThemedStyles();
   const scale = Math.min(useWindowDimensions().fontScale, MAX_TABLE_SCALE);
   return (

@@ -33,7 +33,7 @@ const operation: fc.Arbitrary<Operation> = fc.noBias(
 
 const schedule = fc.array(operation, { minLength: 30, maxLength: 90, size: 'max' });
 
-async function simulate(operations: readonly Operation[]) {
+async function runSimulation(operations: readonly Operation[]) {
   const simulation = await createSimulation();
   await simulation.runSchedule(operations);
   const documents = simulation.listDocuments();
@@ -64,7 +64,7 @@ test('three devices converge through 1,000 schedules, with no edit lost or dupli
         restorableNotes,
         expectedNotes,
         createdCaseIds,
-      } = await simulate(operations);
+      } = await runSimulation(operations);
 
       const serverRecords = Object.fromEntries(
         documents.map((document) => [document.content.id, createSyncedRecord(document, USER.id)]),
@@ -96,7 +96,7 @@ test('three devices converge through 1,000 schedules, with no edit lost or dupli
 test('a device never conflicts with itself, whatever the network and its clock do', async () => {
   await fc.assert(
     fc.asyncProperty(schedule, async (operations) => {
-      const { conflictCopies, restorableNotes } = await simulate(
+      const { conflictCopies, restorableNotes } = await runSimulation(
         operations.map((step) => ({ ...step, deviceIndex: 0 })),
       );
       expect([...conflictCopies, ...restorableNotes]).toEqual([]);
