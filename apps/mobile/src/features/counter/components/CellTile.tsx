@@ -2,7 +2,7 @@ import { CELL_TYPES, formatPercent, getPercent, type CellCode, type Panel } from
 import { StyleSheet, View } from 'react-native';
 import { CellImage, Text } from '@/components';
 import { getTileLabel } from '../cell-labels';
-import type { Size } from '../layout/counter-layout';
+import type { Frame } from '../layout/counter-layout';
 import {
   getFittedFontSize,
   getTileLayout,
@@ -18,7 +18,7 @@ import { TileTouchArea } from './TileTouchArea';
 interface CellTileProps {
   cellCode: CellCode;
   panel: Panel;
-  size: Size;
+  frame: Frame;
 }
 
 /** Shrinks a long figure, such as a four-digit count, to its frame. */
@@ -26,7 +26,7 @@ function TileFigure({ frame, ...textProps }: LiveTextProps & { frame: TextFrame 
   const fontSize = useCountState((state) =>
     getFittedFontSize(textProps.selectText(state).length, frame),
   );
-  return <LiveText numberOfLines={1} style={[styles.part, frame, { fontSize }]} {...textProps} />;
+  return <LiveText style={[styles.part, frame, { fontSize }]} {...textProps} />;
 }
 
 /** The parts that no count changes. */
@@ -34,7 +34,7 @@ function TileIdentity({
   cellCode,
   panel,
   layout,
-}: Omit<CellTileProps, 'size'> & { layout: TileLayout }) {
+}: Omit<CellTileProps, 'frame'> & { layout: TileLayout }) {
   const { size, ...imagePosition } = layout.image;
   return (
     <>
@@ -54,10 +54,10 @@ function TileIdentity({
   );
 }
 
-export function CellTile({ cellCode, panel, size }: CellTileProps) {
-  const layout = getTileLayout(size);
+export function CellTile({ cellCode, panel, frame }: CellTileProps) {
+  const layout = getTileLayout(frame);
   return (
-    <TileTouchArea cellCode={cellCode} size={size}>
+    <TileTouchArea cellCode={cellCode} frame={frame}>
       <TileSurface cellCode={cellCode}>
         <TileIdentity cellCode={cellCode} panel={panel} layout={layout} />
         <TileFigure

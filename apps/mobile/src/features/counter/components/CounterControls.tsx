@@ -1,6 +1,6 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { VoiceControl } from '@/features/voice/VoiceControl';
-import { TILE_GAP } from '../layout/counter-layout';
+import { getFrameStyle, type CounterLayout } from '../layout/counter-layout';
 import {
   selectIsTargetSheetOpen,
   useCountSession,
@@ -9,23 +9,23 @@ import {
 import { UndoButton } from './UndoButton';
 
 interface CounterControlsProps {
-  style: StyleProp<ViewStyle>;
+  layout: CounterLayout;
 }
 
-export function CounterControls({ style }: CounterControlsProps) {
+export function CounterControls({ layout }: CounterControlsProps) {
   const session = useCountSession();
+  // The target sheet has its own Undo and Finish, which take over the test IDs.
   const isCovered = useCountState(selectIsTargetSheetOpen);
   return (
-    <View style={[styles.controls, style]}>
-      <View style={styles.control}>
-        <UndoButton testID={isCovered ? undefined : 'undo-event'} style={styles.control} />
+    <>
+      <View style={getFrameStyle(layout.undo)}>
+        <UndoButton testID={isCovered ? undefined : 'undo-event'} style={styles.undo} />
       </View>
-      <VoiceControl target={session} style={styles.control} />
-    </View>
+      <VoiceControl target={session} style={getFrameStyle(layout.voice)} />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', gap: TILE_GAP },
-  control: { width: '50%', flexShrink: 1 },
+  undo: { flex: 1 },
 });

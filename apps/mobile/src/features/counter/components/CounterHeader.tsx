@@ -1,4 +1,3 @@
-import { formatTwoDecimals, getMeRatio, PANEL_LABELS } from '@cytally/domain';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
@@ -6,32 +5,29 @@ import { StyleSheet, View } from 'react-native';
 import { Button, IconButton, navigateBack, ProgressBar, Row, Text } from '@/components';
 import { useHasFailedWrite } from '@/stores/store-hooks';
 import { createThemedStyles, spacing } from '@/theme';
-import { HEADER_HEIGHT } from '../layout/counter-layout';
+import { HEADER_HEIGHT, HEADER_ROW_HEIGHT, type Frame } from '../layout/counter-layout';
 import {
   selectIsPaused,
   selectIsTargetSheetOpen,
   useCountSession,
   useCountState,
 } from '../session/session-context';
-import { LiveText } from './LiveText';
+import { CountSummary } from './CountSummary';
 
 interface CounterHeaderProps {
   identifier: string;
-  /** Keeps space free for the controls, which a short window shows over the header. */
-  reservedWidth: number;
+  summaryFrame: Frame;
   onFinish: () => void;
 }
 
-/** The width of the pause and Finish buttons with their padding. */
-export const HEADER_ACTIONS_WIDTH = 148;
-
-/** A free count shows the progress to the next hundred. */
+/** In whole percent, so that most cells do not redraw it. A free count fills it every 100 cells. */
 function CountProgressBar() {
-  const total = useCountState((state) => state.tally.total);
-  const target = useCountState((state) => state.target);
-  if (target === null)
-    return <ProgressBar label="Progress to the next hundred" value={total % 100} max={100} />;
-  return <ProgressBar label="Progress to the target" value={total} max={target} />;
+  const hasTarget = useCountState((state) => state.target !== null);
+  const percent = useCountState(({ tally, target }) =>
+    target === null ? tally.total % 100 : Math.floor((tally.total * 100) / target),
+  );
+  const label = hasTarget ? 'Progress to the target' : 'Progress to the next hundred';
+  return <ProgressBar label={label} value={percent} max={100} />;
 }
 
 /** Covers the progress bar instead of taking space, because tiles must not move. */
@@ -48,11 +44,9 @@ function WriteFailureStrip() {
   );
 }
 
-export function CounterHeader({ identifier, reservedWidth, onFinish }: CounterHeaderProps) {
+export function CounterHeader({ identifier, summaryFrame, onFinish }: CounterHeaderProps) {
   const styles = useThemedStyles();
   const session = useCountSession();
-  const panel = useCountState((state) => state.panel);
-  const target = useCountState((state) => state.target);
   const isPaused = useCountState(selectIsPaused);
   const isCovered = useCountState(selectIsTargetSheetOpen);
   const canFinish = useCountState((state) => state.tally.total > 0);
@@ -66,34 +60,11 @@ export function CounterHeader({ identifier, reservedWidth, onFinish }: CounterHe
     <View style={styles.header}>
       <Row gap="xs" style={styles.row}>
         <IconButton icon={ChevronLeft} label="Back" onPress={leaveCount} />
-        <View style={[styles.summary, { marginRight: reservedWidth }]}>
-          <Text variant="micro" color="neutral" numberOfLines={1} maxFontSizeMultiplier={1.1}>
-            {identifier ? `${identifier} · ${PANEL_LABELS[panel]}` : PANEL_LABELS[panel]}
-          </Text>
-          <View style={styles.figures}>
-            <LiveText
-              testID="counter-total"
-              variant="figure"
-              selectText={({ tally }) => String(tally.total)}
-            />
-            <Text variant="caption" isNumeric color="neutral" maxFontSizeMultiplier={1}>
-              {target === null ? 'cells' : `/ ${target}`}
-            </Text>
-            {panel === 'marrow' && (
-              <LiveText
-                variant="caption"
-                isStrong
-                style={styles.ratio}
-                selectText={({ tally }) =>
-                  `M:E\u00a0${formatTwoDecimals(getMeRatio(tally.counts))}`
-                }
-              />
-            )}
-          </View>
-        </View>
+        <CountSummary identifier={identifier} frame={summaryFrame} />
         <IconButton
           icon={isPaused ? Play : Pause}
           label={isPaused ? 'Resume' : 'Pause'}
+          style={styles.pause}
           onPress={session.togglePause}
         />
         <Button
@@ -116,10 +87,8 @@ export function CounterHeader({ identifier, reservedWidth, onFinish }: CounterHe
 
 const useThemedStyles = createThemedStyles(({ tints }) => ({
   header: { height: HEADER_HEIGHT - 1 },
-  row: { height: 56, paddingRight: spacing.md },
-  summary: { flex: 1 },
-  figures: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
-  ratio: { marginLeft: spacing.xs },
+  row: { height: HEADER_ROW_HEIGHT, paddingRight: spacing.md },
+  pause: { marginLeft: 'auto' },
   progress: { paddingHorizontal: spacing.lg },
   failureStrip: {
     ...StyleSheet.absoluteFill,

@@ -4,8 +4,8 @@ import { useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConfirmationSheet } from '@/components';
-import { createThemedStyles, sizes, spacing } from '@/theme';
-import { CONTROLS_MARGIN, getCounterLayout, GRID_PADDING } from '../layout/counter-layout';
+import { createThemedStyles } from '@/theme';
+import { getCounterLayout, getFrameStyle, HEADER_HEIGHT } from '../layout/counter-layout';
 import {
   selectIsPaused,
   selectIsTargetSheetOpen,
@@ -14,7 +14,7 @@ import {
 } from '../session/session-context';
 import { CorrectionSheet } from './CorrectionSheet';
 import { CounterControls } from './CounterControls';
-import { CounterHeader, HEADER_ACTIONS_WIDTH } from './CounterHeader';
+import { CounterHeader } from './CounterHeader';
 import { PausePanel } from './PausePanel';
 import { TargetSheet } from './TargetSheet';
 import { TileGrid } from './TileGrid';
@@ -23,9 +23,6 @@ interface CounterViewProps {
   identifier: string;
   onFinish: () => void;
 }
-
-/** The share of a short window's width that the controls take in the header. */
-const HEADER_CONTROLS_WIDTH_RATIO = 0.44;
 
 function KeepAwake() {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -47,46 +44,27 @@ export function CounterView({ identifier, onFinish }: CounterViewProps) {
   const width = window.width - insets.left - insets.right;
   const height = window.height - insets.top - insets.bottom;
   const layout = useMemo(() => getCounterLayout(panel, { width, height }), [panel, width, height]);
-  const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
-  const headerControlsWidth =
-    layout.controlsHeight === null ? width * HEADER_CONTROLS_WIDTH_RATIO : 0;
-  // One element in both positions, so that a rotation does not remount the voice control.
-  const controlsStyle =
-    layout.controlsHeight === null
-      ? [
-          styles.headerControls,
-          {
-            top: insets.top + 6,
-            right: insets.right + HEADER_ACTIONS_WIDTH,
-            width: headerControlsWidth,
-          },
-        ]
-      : [styles.bottomControls, sideInsets, { height: layout.controlsHeight }];
 
   return (
     <View style={styles.screen}>
       {!isPaused && <KeepAwake />}
-      <View aria-hidden={isTargetSheetOpen || correction !== null}>
-        <View style={[styles.header, sideInsets, { paddingTop: insets.top }]}>
-          <CounterHeader
-            identifier={identifier}
-            reservedWidth={headerControlsWidth}
-            onFinish={onFinish}
-          />
+      <View style={[styles.headerBackground, { height: insets.top + HEADER_HEIGHT }]} />
+      <View
+        aria-hidden={isTargetSheetOpen || correction !== null}
+        style={getFrameStyle({ left: insets.left, top: insets.top, width, height })}
+      >
+        <CounterHeader identifier={identifier} summaryFrame={layout.summary} onFinish={onFinish} />
+        <View
+          aria-hidden={isPaused}
+          aria-disabled={isPaused}
+          style={[getFrameStyle(layout.grid), isPaused && styles.pausedGrid]}
+        >
+          <TileGrid panel={panel} layout={layout} />
         </View>
-        <View style={sideInsets}>
-          <View style={styles.gridArea}>
-            <View
-              aria-hidden={isPaused}
-              aria-disabled={isPaused}
-              style={isPaused && styles.pausedGrid}
-            >
-              <TileGrid panel={panel} layout={layout} />
-            </View>
-            {isPaused && <PausePanel onCorrect={(cellCode) => setCorrection({ cellCode })} />}
-          </View>
-        </View>
-        <CounterControls style={controlsStyle} />
+        {isPaused && (
+          <PausePanel frame={layout.grid} onCorrect={(cellCode) => setCorrection({ cellCode })} />
+        )}
+        <CounterControls layout={layout} />
       </View>
       {isTargetSheetOpen && <TargetSheet onFinish={onFinish} />}
       {correction && (
@@ -112,9 +90,10 @@ export function CounterView({ identifier, onFinish }: CounterViewProps) {
 
 const useThemedStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
-  header: { backgroundColor: colors.surface, borderBottomWidth: 1, borderColor: colors.hairline },
-  gridArea: { marginTop: spacing.sm, marginHorizontal: GRID_PADDING },
+  headerBackground: {
+    backgroundColor: colors.surface,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  },
   pausedGrid: { opacity: 0.3 },
-  bottomControls: { marginTop: CONTROLS_MARGIN, marginHorizontal: GRID_PADDING },
-  headerControls: { position: 'absolute', height: sizes.touchTarget },
 }));

@@ -2,21 +2,21 @@ import { CELL_TYPES, formatRate, getPercent, NRBC_UNITS } from '@cytally/domain'
 import { StyleSheet, View } from 'react-native';
 import { CellImage, Text } from '@/components';
 import { spacing } from '@/theme';
-import type { Size } from '../layout/counter-layout';
+import { TILE_GAP, type Frame } from '../layout/counter-layout';
 import { CellKeyCap } from './CellKeyCap';
 import { LiveText } from './LiveText';
 import { TileSurface } from './TileSurface';
 import { TileTouchArea } from './TileTouchArea';
 
 interface NrbcTileProps {
-  size: Size;
+  frame: Frame;
 }
 
-export function NrbcTile({ size }: NrbcTileProps) {
+export function NrbcTile({ frame }: NrbcTileProps) {
   return (
-    <TileTouchArea cellCode="nrbc" size={size}>
+    <TileTouchArea cellCode="nrbc" frame={frame}>
       <TileSurface cellCode="nrbc" style={styles.surface}>
-        <CellImage cellCode="nrbc" size={size.height - spacing.md} />
+        <CellImage cellCode="nrbc" size={frame.height - TILE_GAP - spacing.md} />
         <View style={styles.texts}>
           <Text isStrong maxFontSizeMultiplier={1}>
             {CELL_TYPES.nrbc.label}

@@ -7,10 +7,12 @@ import Play from 'lucide-react-native/icons/play';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, Card, Chip, Row, Text, useAnnouncement } from '@/components';
 import { sizes, spacing } from '@/theme';
+import { getFrameStyle, TILE_GAP, type Frame } from '../layout/counter-layout';
 import { useCountSession, useCountState } from '../session/session-context';
 import { RecentSteps } from './RecentSteps';
 
 interface PausePanelProps {
+  frame: Frame;
   onCorrect: (cellCode: CellCode | null) => void;
 }
 
@@ -18,14 +20,14 @@ interface PausePanelProps {
  * Covers only the top of the grid. The frequent tiles stay exposed, so a user who has not noticed
  * the pause gets the error feedback instead of pressing a button.
  */
-export function PausePanel({ onCorrect }: PausePanelProps) {
+export function PausePanel({ frame, onCorrect }: PausePanelProps) {
   const session = useCountSession();
   const panel = useCountState((state) => state.panel);
   const hasCells = useCountState((state) => Object.values(state.tally.counts).some(Boolean));
   useAnnouncement('Count paused');
 
   return (
-    <View style={styles.overlay}>
+    <View style={[getFrameStyle(frame), styles.overlay]}>
       <Card isFlush style={styles.card}>
         <ScrollView contentContainerStyle={styles.content}>
           <Row>
@@ -64,7 +66,7 @@ export function PausePanel({ onCorrect }: PausePanelProps) {
 }
 
 const styles = StyleSheet.create({
-  overlay: { ...StyleSheet.absoluteFill, alignItems: 'center', pointerEvents: 'box-none' },
+  overlay: { padding: TILE_GAP / 2, alignItems: 'center', pointerEvents: 'box-none' },
   card: { flexShrink: 1, width: '100%', maxWidth: sizes.formWidth },
   content: { gap: spacing.md, padding: spacing.lg },
   title: { flex: 1 },

@@ -3,26 +3,25 @@ import {
   getGroupCount,
   getPercent,
   MARROW_GROUP_LABELS,
-  type MarrowGroup,
   type Panel,
 } from '@cytally/domain';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GroupLabel, Row } from '@/components';
 import { spacing } from '@/theme';
-import { GROUP_HEADER_HEIGHT, TILE_GAP, type CounterLayout } from '../layout/counter-layout';
+import { getFrameStyle, type GridLayout } from '../layout/counter-layout';
 import { CellTile } from './CellTile';
 import { LiveText } from './LiveText';
 import { NrbcTile } from './NrbcTile';
 
 interface TileGridProps {
   panel: Panel;
-  layout: CounterLayout;
+  layout: GridLayout;
 }
 
-function GroupSubtotal({ group }: { group: MarrowGroup }) {
+function GroupSubtotal({ group, frame }: GridLayout['groups'][number]) {
   return (
-    <Row style={styles.subtotal}>
+    <Row style={[getFrameStyle(frame), styles.subtotal]}>
       <GroupLabel group={group} variant="micro" maxFontSizeMultiplier={1}>
         {MARROW_GROUP_LABELS[group]}
       </GroupLabel>
@@ -40,28 +39,21 @@ function GroupSubtotal({ group }: { group: MarrowGroup }) {
 
 export const TileGrid = memo(function TileGrid({ panel, layout }: TileGridProps) {
   return (
-    <View style={styles.grid}>
-      {layout.nrbcTileSize && <NrbcTile size={layout.nrbcTileSize} />}
-      {layout.rows.map((row, rowIndex) => (
-        <View key={rowIndex}>
-          {row.group && <GroupSubtotal group={row.group} />}
-          <View style={styles.row}>
-            {row.cellCodes.map((cellCode) => (
-              <CellTile key={cellCode} cellCode={cellCode} panel={panel} size={row.tileSize} />
-            ))}
-          </View>
-        </View>
+    <>
+      {layout.groups.map(({ group, frame }) => (
+        <GroupSubtotal key={group} group={group} frame={frame} />
       ))}
-    </View>
+      {layout.tiles.map(({ cellCode, frame }) =>
+        cellCode === 'nrbc' ? (
+          <NrbcTile key={cellCode} frame={frame} />
+        ) : (
+          <CellTile key={cellCode} cellCode={cellCode} panel={panel} frame={frame} />
+        ),
+      )}
+    </>
   );
 });
 
 const styles = StyleSheet.create({
-  grid: { gap: TILE_GAP },
-  row: { flexDirection: 'row', justifyContent: 'space-between' },
-  subtotal: {
-    height: GROUP_HEADER_HEIGHT,
-    paddingHorizontal: spacing.xs,
-    paddingBottom: spacing.xs,
-  },
+  subtotal: { paddingHorizontal: spacing.sm },
 });

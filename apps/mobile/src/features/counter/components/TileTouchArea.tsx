@@ -2,12 +2,12 @@ import type { CellCode } from '@cytally/domain';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { TILE_GAP, type Size } from '../layout/counter-layout';
+import { getFrameStyle, TILE_GAP, type Frame } from '../layout/counter-layout';
 import { useCountSession } from '../session/session-context';
 
 interface TileTouchAreaProps {
   cellCode: CellCode;
-  size: Size;
+  frame: Frame;
   children: ReactNode;
 }
 
@@ -18,7 +18,7 @@ const ACTIVATION_DISTANCE = 100_000;
  * Counts each finger as it comes down. `Pressable` loses overlapping and very short touches, and
  * a tap gesture begins only once for two fingers on one tile.
  */
-export function TileTouchArea({ cellCode, size, children }: TileTouchAreaProps) {
+export function TileTouchArea({ cellCode, frame, children }: TileTouchAreaProps) {
   const { recordCell } = useCountSession();
   const gesture = useMemo(
     () =>
@@ -33,10 +33,7 @@ export function TileTouchArea({ cellCode, size, children }: TileTouchAreaProps) 
   );
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        collapsable={false}
-        style={[styles.area, { width: size.width + TILE_GAP, height: size.height + TILE_GAP }]}
-      >
+      <View collapsable={false} style={[getFrameStyle(frame), styles.area]}>
         {children}
       </View>
     </GestureDetector>
@@ -44,6 +41,5 @@ export function TileTouchArea({ cellCode, size, children }: TileTouchAreaProps) 
 }
 
 const styles = StyleSheet.create({
-  // The area takes half of each gap around its tile, so that no touch on the grid is ignored.
-  area: { margin: -TILE_GAP / 2, padding: TILE_GAP / 2 },
+  area: { padding: TILE_GAP / 2 },
 });

@@ -1,17 +1,14 @@
-import type { Size } from './counter-layout';
+import { TILE_GAP, type Frame, type Size } from './counter-layout';
 
 const KEY_CAP_HEIGHT = 18;
 const KEY_CAP_WIDTH = 21;
 /** The mean width of a semibold character, as a share of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.57;
-const STACKED_MIN_HEIGHT = 160;
-/** The tile's border, on both sides. */
-const BORDER_ALLOWANCE = 2;
+const STACKED_MIN_HEIGHT = 166;
+/** The gap and the border on both sides of a tile's content. */
+const TILE_INSET = TILE_GAP + 2;
 
-/** A fixed frame, so that a changed figure needs no new layout of its tile. */
-export interface TextFrame extends Size {
-  left: number;
-  top: number;
+export interface TextFrame extends Frame {
   fontSize: number;
   lineHeight: number;
   textAlign: 'left' | 'right';
@@ -99,7 +96,7 @@ function getSideBySideLayout({ width, height }: Size): TileLayout {
 }
 
 export function getTileLayout({ width, height }: Size): TileLayout {
-  const innerSize = { width: width - BORDER_ALLOWANCE, height: height - BORDER_ALLOWANCE };
+  const innerSize = { width: width - TILE_INSET, height: height - TILE_INSET };
   return height >= STACKED_MIN_HEIGHT
     ? getStackedLayout(innerSize)
     : getSideBySideLayout(innerSize);
