@@ -6,6 +6,8 @@ import { writeFirebaseProject } from './firebase-config';
 const READY_MESSAGE = 'All emulators ready';
 const LOAD_FAILURE_MESSAGE = 'Failed to load function definition';
 const DISCOVERY_TIMEOUT_SECONDS = 120;
+/** Java's optimizing compiler would use about half of the Firestore emulator's CPU time. */
+const JAVA_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
 
 export interface EmulatorOptions {
   host: string;
@@ -25,6 +27,7 @@ export async function startEmulators({ host, onOutput, signal }: EmulatorOptions
     {
       cwd: projectDirectory,
       env: {
+        JAVA_TOOL_OPTIONS: JAVA_OPTIONS,
         ...process.env,
         METADATA_SERVER_DETECTION: 'none',
         NO_UPDATE_NOTIFIER: '1',
