@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { assertServersCanStart, findChromium } from './prerequisites';
 import { buildPreview } from './preview';
 import { runCommand } from './run-command';
@@ -5,17 +6,26 @@ import { runScript } from './run-script';
 import { parseTestCounts, type TestCounts } from './test-counts';
 import { withBackend } from './with-backend';
 
-// One Jest worker: with a cold cache, each further worker repeats the same Babel transforms.
-const JEST = ['jest', '--maxWorkers=1', '--workerIdleMemoryLimit=2GB'] as const;
-const PLAYWRIGHT = ['playwright', 'test', '--config=test', '--workers=2'] as const;
+// Half of the cores, because checks run at the same time, and because with a cold cache each Jest
+// worker repeats the same Babel transforms.
+const JEST_WORKER_COUNT = Math.min(4, Math.ceil(availableParallelism() / 2));
+// A browser test spends part of its time waiting.
+const BROWSER_WORKER_COUNT = JEST_WORKER_COUNT + 1;
+
+const PLAYWRIGHT = [
+  'playwright',
+  'test',
+  '--config=test',
+  `--workers=${BROWSER_WORKER_COUNT}`,
+] as const;
 
 const COMMANDS = {
-  format: ['prettier', '--check', '.'],
+  format: ['prettier', '--check', '--cache', '.'],
   lint: ['eslint', '.', '--max-warnings=0'],
   types: ['tsc', '--build'],
-  release: [...JEST, '--config=jest.release.config.js'],
-  unit: [...JEST],
-  emulator: [...JEST, '--config=jest.emulator.config.js'],
+  release: ['jest', '--runInBand', '--config=jest.release.config.js'],
+  unit: ['jest', `--maxWorkers=${JEST_WORKER_COUNT}`, '--workerIdleMemoryLimit=2GB'],
+  emulator: ['jest', '--runInBand', '--config=jest.emulator.config.js'],
   e2e: [...PLAYWRIGHT, '--project=e2e'],
   audit: [...PLAYWRIGHT, '--project=audit'],
 } satisfies Record<string, [string, ...string[]]>;
@@ -55,32 +65,42 @@ async function runInSequence(names: CheckName[], signal: AbortSignal): Promise<T
   return results;
 }
 
+/** Waits for every sequence before it throws, so that none outlives the backend or the script. */
+async function collectResults(sequences: Promise<TestCounts[]>[]): Promise<TestCounts[]> {
+  const outcomes = await Promise.allSettled(sequences);
+  return outcomes.flatMap((outcome) => {
+    if (outcome.status === 'rejected') throw outcome.reason;
+    return outcome.value;
+  });
+}
+
 void runScript(async (signal) => {
   const selectedNames = parseCheckNames(process.argv.slice(2));
   const selectChecks = (...names: CheckName[]) =>
     names.filter((name) => selectedNames.includes(name));
-  const backendChecks = selectChecks('emulator', 'e2e', 'audit');
-  const needsBrowser = selectChecks('e2e', 'audit').length > 0;
+  const browserChecks = selectChecks('e2e', 'audit');
+  const needsBackend = selectChecks('emulator', ...browserChecks).length > 0;
 
-  if (needsBrowser) findChromium();
-  if (backendChecks.length > 0) await assertServersCanStart();
+  if (browserChecks.length > 0) findChromium();
+  if (needsBackend) await assertServersCanStart();
 
-  async function runBackendChecks(): Promise<TestCounts[]> {
-    if (backendChecks.length === 0) return [];
-    if (needsBrowser) await buildPreview(signal);
-    return withBackend({ signal }, () => runInSequence(backendChecks, signal));
+  async function runBrowserChecks(): Promise<TestCounts[]> {
+    if (browserChecks.length > 0) await buildPreview(signal);
+    return runInSequence(browserChecks, signal);
   }
 
-  // Three sequences keep two cores busy, since the checks with a backend spend much time waiting.
-  const outcomes = await Promise.allSettled([
+  async function runBackendChecks(): Promise<TestCounts[]> {
+    if (!needsBackend) return [];
+    return withBackend({ signal }, () =>
+      collectResults([runInSequence(selectChecks('emulator'), signal), runBrowserChecks()]),
+    );
+  }
+
+  const results = await collectResults([
     runInSequence(selectChecks('format', 'types', 'lint', 'release'), signal),
     runInSequence(selectChecks('unit'), signal),
     runBackendChecks(),
   ]);
-  const results = outcomes.flatMap((outcome) => {
-    if (outcome.status === 'rejected') throw outcome.reason;
-    return outcome.value;
-  });
   const sumCounts = (key: keyof TestCounts) =>
     results.reduce((sum, counts) => sum + counts[key], 0);
   console.log(`\n${sumCounts('passed')} passed, ${sumCounts('failed')} failed`);
