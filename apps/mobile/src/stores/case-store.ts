@@ -12,6 +12,8 @@ import type { RecordStorage } from './record-storage';
 
 export const RECENT_CASE_COUNT = 5;
 const BATCH_SIZE = 100;
+/** Each publication costs time for every loaded case, so it covers several batches. */
+const PUBLICATION_SIZE = 1000;
 const CASE_KEY_PREFIX = 'case:';
 
 export interface CaseEntry extends SearchableCase {
@@ -42,21 +44,28 @@ export function createCaseStore(storage: RecordStorage, account: AccountStore) {
   const entryCache = new WeakMap<CaseRecord, CaseEntry>();
   /** Newest last. */
   let unloadedKeys: string[] = [];
+  /** Read from storage, and not in the state yet. By case ID. */
+  const unpublishedRecords = new Map<string, CaseRecord>();
   let remainingLoad: Promise<void> | undefined;
+
+  /** Null for a tombstone. */
+  function getEntry(record: CaseRecord): CaseEntry | null {
+    const { content } = record;
+    if (content.deleted) return null;
+    let entry = entryCache.get(record);
+    if (!entry) {
+      entry = { record, savedCase: content, searchIndex: createSearchIndex(content) };
+      entryCache.set(record, entry);
+    }
+    return entry;
+  }
 
   function listVisibleEntries(records: CaseState['records']): CaseEntry[] {
     const userId = account.getUserId();
     const entries: CaseEntry[] = [];
     for (const record of records.values()) {
-      const { content } = record;
-      if (content.deleted || !isVisibleTo(record, userId)) continue;
-      const entry = entryCache.get(record) ?? {
-        record,
-        savedCase: content,
-        searchIndex: createSearchIndex(content),
-      };
-      entryCache.set(record, entry);
-      entries.push(entry);
+      const entry = isVisibleTo(record, userId) ? getEntry(record) : null;
+      if (entry) entries.push(entry);
     }
     return entries.sort(
       (first, second) => second.savedCase.completedAt - first.savedCase.completedAt,
@@ -67,13 +76,21 @@ export function createCaseStore(storage: RecordStorage, account: AccountStore) {
     store.setState({ records, entries: listVisibleEntries(records) });
   }
 
-  async function loadKeys(keys: readonly string[]): Promise<void> {
-    const loadedRecords = await storage.readRecords(keys, caseRecordSchema);
-    const records = new Map(store.getState().records);
-    for (const record of loadedRecords) {
-      // A record that is already in memory is at least as new as the stored one.
-      if (!records.has(record.content.id)) records.set(record.content.id, record);
+  async function readKeys(keys: readonly string[]): Promise<void> {
+    for (const record of await storage.readRecords(keys, caseRecordSchema)) {
+      // Caches the search index now, which keeps the publication short.
+      getEntry(record);
+      unpublishedRecords.set(record.content.id, record);
     }
+  }
+
+  function publishReadRecords(): void {
+    const records = new Map(store.getState().records);
+    for (const [caseId, record] of unpublishedRecords) {
+      // A record that is already in the state is at least as new as the stored one.
+      if (!records.has(caseId)) records.set(caseId, record);
+    }
+    unpublishedRecords.clear();
     publishRecords(records);
   }
 
@@ -83,15 +100,21 @@ export function createCaseStore(storage: RecordStorage, account: AccountStore) {
     requiredKeys: readonly string[],
   ): Promise<void> {
     unloadedKeys = storageKeys.filter((key) => key.startsWith(CASE_KEY_PREFIX)).sort();
-    await loadKeys([...requiredKeys, ...unloadedKeys.splice(-2 * RECENT_CASE_COUNT)]);
+    await readKeys([...requiredKeys, ...unloadedKeys.splice(-2 * RECENT_CASE_COUNT)]);
+    publishReadRecords();
     while (unloadedKeys.length > 0 && store.getState().entries.length < RECENT_CASE_COUNT) {
-      await loadKeys(unloadedKeys.splice(-BATCH_SIZE));
+      await readKeys(unloadedKeys.splice(-BATCH_SIZE));
+      publishReadRecords();
     }
     store.setState({ isFullyLoaded: unloadedKeys.length === 0 });
   }
 
   async function loadRemainingBatches(): Promise<void> {
-    while (unloadedKeys.length > 0) await loadKeys(unloadedKeys.splice(-BATCH_SIZE));
+    while (unloadedKeys.length > 0) {
+      await readKeys(unloadedKeys.splice(-BATCH_SIZE));
+      if (unpublishedRecords.size >= PUBLICATION_SIZE) publishReadRecords();
+    }
+    if (unpublishedRecords.size > 0) publishReadRecords();
     store.setState({ isFullyLoaded: true });
   }
 
@@ -115,7 +138,10 @@ export function createCaseStore(storage: RecordStorage, account: AccountStore) {
   /** Removes records from this device only, without tombstones. */
   async function removeRecords(removedRecords: readonly CaseRecord[]): Promise<void> {
     const records = new Map(store.getState().records);
-    for (const record of removedRecords) records.delete(record.content.id);
+    for (const { content } of removedRecords) {
+      records.delete(content.id);
+      unpublishedRecords.delete(content.id);
+    }
     const removedKeys = new Set(removedRecords.map((record) => getCaseKey(record.content)));
     unloadedKeys = unloadedKeys.filter((key) => !removedKeys.has(key));
     const removals = [...removedKeys].map(storage.removeRecord);

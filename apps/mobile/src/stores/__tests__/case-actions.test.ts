@@ -22,6 +22,18 @@ async function saveWorkingCopy(stores, changes) {
   await stores.caseActions.saveDraft({ ...stores.drafts.getDraft(entry.savedCase.id), ...changes });
 }
 
+test('the background load publishes its batches in groups', async () => {
+  const { cases } = await launchDevice({
+    cases: Array.from({ length: 1260 }, () => buildCaseRecord()),
+  });
+  const entryCounts = new Set();
+  cases.subscribe(({ entries }) => entryCounts.add(entries.length));
+
+  await cases.loadAllCases();
+
+  expect([...entryCounts]).toEqual([1010, 1260]);
+});
+
 test('launch reads only the newest cases', async () => {
   const { cases } = await launchDevice({
     cases: Array.from({ length: 300 }, () => buildCaseRecord()),
