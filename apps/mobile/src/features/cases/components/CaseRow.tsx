@@ -14,7 +14,8 @@ export const CaseRow = memo(function CaseRow({ entry }: CaseRowProps) {
   const details = [
     MODE_LABELS[savedCase.mode],
     formatCellCount(getTotal(savedCase.counts)),
-    formatRecentDate(savedCase.completedAt),
+    // No-break spaces keep the date on one line when the subtitle wraps.
+    formatRecentDate(savedCase.completedAt).replaceAll(' ', '\u00A0'),
   ];
   return (
     <ListRow
