@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useTheme, type ContentColor } from '@/theme';
 
@@ -11,11 +12,11 @@ interface IconProps {
 }
 
 /** Decorative: the text or the control beside it carries the accessibility label. */
-export function Icon({ glyph: Glyph, size = 20, color = 'primary' }: IconProps) {
+export const Icon = memo(function Icon({ glyph: Glyph, size = 20, color = 'primary' }: IconProps) {
   const { contentColors } = useTheme();
   return (
     <View aria-hidden>
       <Glyph size={size} color={contentColors[color]} strokeWidth={1.75} />
     </View>
   );
-}
+});

@@ -53,14 +53,14 @@ export function filterCases<Entry extends SearchableCase>(
   { query, mode, fromDay, toDay }: CaseFilter,
 ): Entry[] {
   const matchesQuery = createQueryMatcher(query);
-  const earliest = fromDay === null ? -Infinity : dayjs(fromDay).startOf('day').valueOf();
-  const latest = toDay === null ? Infinity : dayjs(toDay).endOf('day').valueOf();
+  const earliest = fromDay === null ? null : dayjs(fromDay).startOf('day').valueOf();
+  const latest = toDay === null ? null : dayjs(toDay).endOf('day').valueOf();
   return entries.filter((entry) => {
     const { savedCase } = entry;
     return (
       (mode === null || savedCase.mode === mode) &&
-      savedCase.completedAt >= earliest &&
-      savedCase.completedAt <= latest &&
+      (earliest === null || savedCase.completedAt >= earliest) &&
+      (latest === null || savedCase.completedAt <= latest) &&
       matchesQuery(entry)
     );
   });

@@ -19,6 +19,9 @@ import { DraftCard } from '../components/DraftCard';
 import { NoCasesState } from '../components/NoCasesState';
 import { UnreadableRecordsNotice } from '../components/UnreadableRecordsNotice';
 
+/** In points beyond each edge of the list. A keystroke in the search renders these rows too. */
+const DRAW_DISTANCE = 150;
+
 function formatMatchCount(matchCount: number, isFullyLoaded: boolean): string {
   const text = formatCaseCount(matchCount);
   return isFullyLoaded ? text : `${text} so far, still loading`;
@@ -82,6 +85,7 @@ export function CaseListScreen() {
       <FlashList
         ref={listRef}
         data={matches}
+        drawDistance={DRAW_DISTANCE}
         refreshControl={refreshControl}
         keyExtractor={(entry) => entry.savedCase.id}
         renderItem={({ item, index }) => (
