@@ -1,5 +1,4 @@
 import type { Draft } from '@cytally/domain';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { DraftRoute } from '@/features/routing/DraftRoute';
 import { useFeedback } from '@/stores/feedback';
@@ -9,6 +8,7 @@ import { createCountSession } from './session/count-session';
 import { CountSessionContext } from './session/session-context';
 import { useAutomaticPause } from './session/use-automatic-pause';
 import { useCounterKeys } from './session/use-counter-keys';
+import { useResultRoute } from './session/use-result-route';
 
 function Counter({ draft }: { draft: Draft }) {
   const { drafts, environment } = useStores();
@@ -20,12 +20,9 @@ function Counter({ draft }: { draft: Draft }) {
       getNow: environment.getNow,
     }),
   );
+  const openResult = useResultRoute(session, draft.id);
 
-  function openResult(query = '') {
-    if (session.finishCount()) router.replace(`/count/${draft.id}/result${query}`);
-  }
-
-  useCounterKeys(session, () => openResult('?focus=identifier'));
+  useCounterKeys(session, () => openResult('identifier'));
   useAutomaticPause(session);
 
   return (

@@ -2,7 +2,7 @@ import { getDifferential, getRaisedTarget, type Draft } from '@cytally/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useCallback, useMemo } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Columns, ListGroup, ListRow, Row, Screen, Section } from '@/components';
 import { DraftRoute } from '@/features/routing/DraftRoute';
@@ -13,14 +13,30 @@ import { EditableResultTable } from './EditableResultTable';
 import { EmptyCountNotice } from './EmptyCountNotice';
 import { IdentifierField } from './form/IdentifierField';
 import { SpecimenFields } from './form/SpecimenFields';
-import { useCaseForm } from './form/use-case-form';
+import { useCaseForm, type CaseForm } from './form/use-case-form';
 import { ResultSummary } from './ResultSummary';
 import { ResultTable } from './ResultTable';
 
 const SAVE_AND_NEXT_LABEL = 'Save and next';
 
-function DraftResult({ draft }: { draft: Draft }) {
+function ResultIdentifierField({ form, onSubmit }: { form: CaseForm; onSubmit: () => void }) {
   const { focus } = useLocalSearchParams<{ focus?: string }>();
+  return (
+    <IdentifierField
+      // `autoFocus` acts on mount, and a preloaded screen receives `focus` after that.
+      key={focus}
+      form={form}
+      autoFocus={focus === 'identifier'}
+      hint="Enter or Go saves and starts the next count."
+      returnKeyType="go"
+      returnKeyLabel={SAVE_AND_NEXT_LABEL}
+      onSubmitEditing={onSubmit}
+    />
+  );
+}
+
+/** Memoized, because the route renders again when its preloaded screen is shown. */
+const DraftResult = memo(function DraftResult({ draft }: { draft: Draft }) {
   const { drafts, caseActions } = useStores();
   const isWide = useWideLayout();
   const { form, tally, saveCase, exitOnce } = useCaseForm(draft);
@@ -103,14 +119,7 @@ function DraftResult({ draft }: { draft: Draft }) {
         first={
           <>
             {/* First, so that a run of smears never scrolls the figures and notices out of view. */}
-            <IdentifierField
-              form={form}
-              autoFocus={focus === 'identifier'}
-              hint="Enter or Go saves and starts the next count."
-              returnKeyType="go"
-              returnKeyLabel={SAVE_AND_NEXT_LABEL}
-              onSubmitEditing={saveAndStartNext}
-            />
+            <ResultIdentifierField form={form} onSubmit={saveAndStartNext} />
             <ResultSummary differential={differential} target={target} onCountMore={countMore} />
             {isWide && <DeferredContent>{specimenSection}</DeferredContent>}
           </>
@@ -146,7 +155,7 @@ function DraftResult({ draft }: { draft: Draft }) {
       />
     </Screen>
   );
-}
+});
 
 export function ResultScreen() {
   return <DraftRoute>{(draft) => <DraftResult draft={draft} />}</DraftRoute>;
