@@ -11,7 +11,7 @@ export async function runScenario(
   onVariantShown?: (variant: Variant) => Promise<unknown>,
 ) {
   await scenario.beforeOpen?.(page);
-  await openApp(page, scenario);
+  await (scenario.launch ? scenario.launch(page) : openApp(page, scenario));
   await scenario.prepare?.(page);
   const showVariant = await createVariantSwitcher(page);
 

@@ -10,6 +10,8 @@ export interface Scenario extends OpenAppOptions {
   name: string;
   /** Runs before the app starts: for routes, permissions and the clock. */
   beforeOpen?: (page: Page) => Promise<unknown>;
+  /** Replaces `openApp`, for a state that needs an account or server data before the app starts. */
+  launch?: (page: Page) => Promise<unknown>;
   /** Brings the open app into the state, and waits until it is shown. */
   prepare?: (page: Page) => Promise<unknown>;
   /** User text that is not in `device`, such as what `prepare` types. It may end in an ellipsis. */

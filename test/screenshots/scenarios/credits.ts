@@ -37,11 +37,11 @@ async function openLoadedCredits(page: Page, steps?: CreditStep[]) {
 }
 
 export const scenarios: Scenario[] = [
-  { name: 'balance', prepare: (page) => openLoadedCredits(page) },
+  { name: 'balance', launch: (page) => openLoadedCredits(page) },
   { name: 'signed-out', url: '/credits' },
   {
     name: 'loading',
-    async prepare(page) {
+    async launch(page) {
       await page.route(getCallableUrl('getBalance'), () => {});
       await openCredits(page);
       await page.getByLabel('Loading your balance').waitFor();
@@ -49,7 +49,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'error',
-    async prepare(page) {
+    async launch(page) {
       await page.route(getCallableUrl('getBalance'), (route) => route.abort());
       await openCredits(page);
       await page.getByText('Credits could not be loaded').waitFor();
@@ -57,7 +57,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'offline',
-    async prepare(page) {
+    async launch(page) {
       await openLoadedCredits(page);
       await page.context().setOffline(true);
       await page.getByText('Buying needs a connection.').waitFor();
@@ -65,7 +65,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'unavailable',
-    async prepare(page) {
+    async launch(page) {
       const availability = { insights: true, rewardedAds: false, stores: [] };
       const result = buildBalance({ free: 0, paid: 0, ledgerSequence: 6, availability });
       await page.route(getCallableUrl('getBalance'), (route) =>
@@ -76,7 +76,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'ad-limit-and-pending-purchase',
-    async prepare(page) {
+    async launch(page) {
       await openLoadedCredits(page, [...Array(5).fill(watchAd), ...createSpendSteps(6)]);
       await page.getByRole('button', { name: 'Buy 30 credits' }).click();
       await page.getByRole('radio', { name: /Slow test card/ }).click();

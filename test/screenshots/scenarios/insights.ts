@@ -58,7 +58,7 @@ function openInsight(
 function createScenario(name: string, expectedText: string, options?: InsightOptions): Scenario {
   return {
     name,
-    async prepare(page) {
+    async launch(page) {
       await openInsight(page, options);
       await page.getByText(expectedText).waitFor();
     },
@@ -68,7 +68,7 @@ function createScenario(name: string, expectedText: string, options?: InsightOpt
 export const scenarios: Scenario[] = [
   {
     name: 'ready',
-    async prepare(page) {
+    async launch(page) {
       await openInsight(page, { record: marrowRecord });
       await page.getByText('Your balance: 4 credits').waitFor();
       await page.getByRole('button', { name: /What the AI receives/ }).click();
@@ -87,14 +87,14 @@ export const scenarios: Scenario[] = [
   createScenario('failed', 'Insight failed', { insights: [toFailedInsight(insight)] }),
   {
     name: 'case-detail',
-    async prepare(page) {
+    async launch(page) {
       await openInsight(page, { insights: [insight], path: '' });
       await page.getByTestId('insight-summary').scrollIntoViewIfNeeded();
     },
   },
   {
     name: 'not-configured',
-    async prepare(page) {
+    async launch(page) {
       const availability = { insights: false, rewardedAds: false, stores: [] };
       const json = { result: buildBalance({ availability }) };
       await page.route(getCallableUrl('getBalance'), (route) => route.fulfill({ json }));
@@ -104,7 +104,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'pending',
-    async prepare(page) {
+    async launch(page) {
       await openInsight(page);
       await page.getByText('Your balance: 4 credits').waitFor();
       await page.context().setOffline(true);
@@ -114,7 +114,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'running',
-    async prepare(page) {
+    async launch(page) {
       await page.route(getCallableUrl('generateInsight'), () => {});
       await openInsight(page);
       await page.getByTestId('generate-insight').click();

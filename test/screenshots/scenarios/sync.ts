@@ -91,17 +91,17 @@ export const scenarios: Scenario[] = [
   { name: 'signed-out', url: '/sync' },
   {
     name: 'synced',
-    async prepare(page) {
+    async launch(page) {
       await openSignedInApp(page, { url: '/sync' });
       await waitForText(page, 'Everything is synced');
     },
   },
   {
     name: 'refused',
-    async prepare(page) {
+    async launch(page) {
       await openWithRefusedCase(page, '/sync');
       await waitForText(page, 'could not be downloaded');
     },
   },
-  { name: 'refused-case', prepare: (page) => openWithRefusedCase(page, '/cases/refused') },
+  { name: 'refused-case', launch: (page) => openWithRefusedCase(page, '/cases/refused') },
 ];
