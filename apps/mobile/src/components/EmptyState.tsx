@@ -42,7 +42,7 @@ export function EmptyState({
       <Text variant="detail" color="neutral" isCentered style={styles.message}>
         {message}
       </Text>
-      {action}
+      {action && <View style={styles.action}>{action}</View>}
     </View>
   );
 }
@@ -68,6 +68,7 @@ const useThemedStyles = createThemedStyles(({ colors }) => {
     upperCell: { position: 'absolute', left: 76, top: 16 },
     lowerCell: { position: 'absolute', left: 46, top: 86 },
     iconBadge: { ...circle, position: 'absolute', right: -6, bottom: 0, padding: 9 },
+    action: { minWidth: 180, maxWidth: '100%' },
     message: { maxWidth: 320, marginBottom: spacing.sm },
   };
 });

@@ -74,6 +74,7 @@ export function createCaseActions({
       ownerId: record ? record.ownerId : account.getUserId(),
       baseRevision: draft.base?.revision ?? 0,
       editIds: draft.base?.editIds ?? [],
+      isReleased: record?.isReleased,
     };
     const caseWrite = cases.putRecords([
       createEditedRecord(base, completeDraft(draft, { now, autoLabel }), environment.createId()),

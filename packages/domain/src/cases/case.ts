@@ -85,6 +85,8 @@ export const caseRecordSchema = storedRecordSchema.extend({
   /** The server revision that `content` is based on; 0 before the first upload. */
   baseRevision: z.int().nonnegative(),
   editIds: editIdsSchema,
+  /** Set on the cases of a deleted account, which sign-in uploads only if the user selects them. */
+  isReleased: z.boolean().optional(),
 });
 export type CaseRecord = z.infer<typeof caseRecordSchema>;
 

@@ -1,7 +1,7 @@
 import { MAX_EDIT_ID_COUNT, type CaseContent, type CaseRecord } from '../cases/case';
 import { SCHEMA_VERSION } from '../stored-record';
 
-type EditBase = Pick<CaseRecord, 'ownerId' | 'baseRevision' | 'editIds'>;
+type EditBase = Pick<CaseRecord, 'ownerId' | 'baseRevision' | 'editIds' | 'isReleased'>;
 
 /** The ID of the edit that produced this version. */
 export function getEditId({ editIds }: Pick<CaseRecord, 'editIds'>): string {
@@ -18,7 +18,7 @@ export function mergeEditIds(olderIds: readonly string[], newerIds: readonly str
 
 /** The record after a local edit of the version `base`. It is pending if an account owns it. */
 export function createEditedRecord(
-  { ownerId, baseRevision, editIds }: EditBase,
+  { ownerId, baseRevision, editIds, isReleased }: EditBase,
   content: CaseContent,
   editId: string,
 ): CaseRecord {
@@ -29,5 +29,6 @@ export function createEditedRecord(
     syncState: ownerId === null ? 'local' : 'pending',
     baseRevision,
     editIds: mergeEditIds(editIds, [editId]),
+    isReleased,
   };
 }

@@ -86,6 +86,15 @@ test('the link signs in with the address and the cases of the pending request', 
   expect(device.signIn).toHaveBeenCalledWith({ email: EMAIL, code: '123456', caseIds: ['own'] });
 });
 
+test("a deleted account's case is not selected for upload", async () => {
+  const device = await createDevice();
+  await device.stores.cases.putRecords([buildCaseRecord({ id: 'released' }, { isReleased: true })]);
+
+  const flow = await device.openScreen();
+
+  expect(flow.store.getState().caseIds).toEqual(['colleague', 'own']);
+});
+
 test('the link uploads no case that was saved after the request', async () => {
   const device = await createDevice();
   await device.requestCode();

@@ -62,12 +62,14 @@ export function createSignInFlow({ stores, requestSignIn, signIn }: SignInFlowDe
   async function start(linkCode: string | undefined): Promise<void> {
     const [request] = await Promise.all([readPendingSignIn(storage), cases.loadAllCases()]);
     const code = signInCodeSchema.safeParse(linkCode).data ?? '';
-    const unownedIds = listUnownedEntries(cases.getState().entries).map(
-      (entry) => entry.savedCase.id,
-    );
+    const unownedEntries = listUnownedEntries(cases.getState().entries);
+    const unownedIds = unownedEntries.map((entry) => entry.savedCase.id);
     if (!request || request.requestedAt + SIGN_IN_CODE_LIFETIME_MS <= environment.getNow()) {
       if (request) removePendingSignIn(storage);
-      return setState({ step: code ? 'link' : 'email', code, caseIds: unownedIds });
+      const caseIds = unownedEntries
+        .filter((entry) => !entry.record.isReleased)
+        .map((entry) => entry.savedCase.id);
+      return setState({ step: code ? 'link' : 'email', code, caseIds });
     }
 
     const { email, requestedAt } = request;

@@ -129,6 +129,13 @@ describe('a deleted account', () => {
     expect(listServerNotes(phone, OTHER_USER)).toEqual([]);
   });
 
+  test('its cases stay marked as released after an edit', async () => {
+    const { phone, caseId } = await connectTwoDevices();
+    await releaseCases(phone);
+    await phone.editCase(caseId, 'Edited');
+    expect(phone.stores.cases.getState().records.get(caseId).isReleased).toBe(true);
+  });
+
   test('a case that two devices adopt into a new account exists once', async () => {
     const { phone, tablet, caseId } = await connectTwoDevices();
     for (const device of [phone, tablet]) {

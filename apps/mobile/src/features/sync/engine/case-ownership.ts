@@ -53,7 +53,13 @@ export async function releaseCases(stores: Stores, userId: string): Promise<void
     stores.cases.putRecords(
       ownedRecords
         .filter(({ content }) => !content.deleted)
-        .map((record) => ({ ...record, ownerId: null, syncState: 'local', baseRevision: 0 })),
+        .map((record) => ({
+          ...record,
+          ownerId: null,
+          syncState: 'local',
+          baseRevision: 0,
+          isReleased: true,
+        })),
     ),
   ]);
 }
