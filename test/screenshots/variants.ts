@@ -39,6 +39,7 @@ const TABLET: Display = {
 const MAX_FULL_LENGTH_HEIGHT = 4000;
 const STABLE_LAYOUT_MS = 120;
 const LAYOUT_TIMEOUT_MS = 2000;
+const INSETS_POLL_INTERVAL_MS = 60;
 const INSETS_TIMEOUT_MS = 60_000;
 
 function createVariants(colorScheme: Variant['colorScheme']): Variant[] {
@@ -66,6 +67,8 @@ async function pollLayout({ stableMs, timeoutMs }: { stableMs: number; timeoutMs
   while (stableFrameCount < 3 || performance.now() - changeTime < stableMs) {
     if (performance.now() - startTime > timeoutMs && stableFrameCount === 0) break;
     await new Promise(requestAnimationFrame);
+    // On a busy machine, several frames can pass before React's scheduled render runs.
+    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: timeoutMs }));
     const layout = [...document.body.querySelectorAll('div')]
       .map((element) => {
         const { x, y, width, height } = element.getBoundingClientRect();
@@ -107,12 +110,12 @@ export async function createVariantSwitcher(page: Page) {
 
   async function setDisplay({ width, height, insets }: Display) {
     await page.setViewportSize({ width, height });
-    // The resize is asynchronous, so the override is repeated until the page has its insets.
+    // The app learns of new insets only when a CSS transition on that padding has ended.
     await expect(async () => {
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-      await waitForStableLayout(page);
       expect(await page.evaluate(readSafeAreaInsets)).toEqual(insets);
-    }).toPass({ timeout: INSETS_TIMEOUT_MS });
+    }).toPass({ intervals: [INSETS_POLL_INTERVAL_MS], timeout: INSETS_TIMEOUT_MS });
+    await waitForStableLayout(page);
   }
 
   return async function showVariant(variant: Variant) {
