@@ -6,25 +6,17 @@ import { runScript } from './run-script';
 import { parseTestCounts, type TestCounts } from './test-counts';
 import { withBackend } from './with-backend';
 
-// Half of the cores, because checks run at the same time, and because with a cold cache each Jest
-// worker repeats the same Babel transforms.
-const JEST_WORKER_COUNT = Math.min(4, Math.ceil(availableParallelism() / 2));
-// A browser test spends part of its time waiting.
-const BROWSER_WORKER_COUNT = JEST_WORKER_COUNT + 1;
+// At least two, because `unit` and `audit` are the longest checks and would end on a single core.
+const WORKER_COUNT = Math.min(4, Math.ceil(availableParallelism() / 2) + 1);
 
-const PLAYWRIGHT = [
-  'playwright',
-  'test',
-  '--config=test',
-  `--workers=${BROWSER_WORKER_COUNT}`,
-] as const;
+const PLAYWRIGHT = ['playwright', 'test', '--config=test', `--workers=${WORKER_COUNT}`] as const;
 
 const COMMANDS = {
   format: ['prettier', '--check', '--cache', '.'],
   lint: ['eslint', '.', '--max-warnings=0'],
   types: ['tsc', '--build'],
   release: ['jest', '--runInBand', '--config=jest.release.config.js'],
-  unit: ['jest', `--maxWorkers=${JEST_WORKER_COUNT}`, '--workerIdleMemoryLimit=2GB'],
+  unit: ['jest', `--maxWorkers=${WORKER_COUNT}`, '--workerIdleMemoryLimit=1GB'],
   emulator: ['jest', '--runInBand', '--config=jest.emulator.config.js'],
   e2e: [...PLAYWRIGHT, '--project=e2e'],
   audit: [...PLAYWRIGHT, '--project=audit'],
