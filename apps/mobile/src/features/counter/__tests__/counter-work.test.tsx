@@ -1,4 +1,4 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { openCounter, tapTile } from '@test/app/counter';
 import { pressKey } from '@test/app/keyboard';
 import { advanceTime } from '@test/app/render-app';
@@ -53,5 +53,43 @@ describe.each(['ext12', 'marrow'])('work per counted cell on the %s panel', (pan
 
     expect(screen.getByLabelText('Blast, 1000')).toBeOnTheScreen();
     expect(screen.getByLabelText('Segmented neutrophil, 1000')).toBeOnTheScreen();
+  });
+});
+
+describe('the Result that is preloaded at the target', () => {
+  const AT_TARGET = { counts: { segmented_neutrophil: 100 } };
+
+  test('Enter focuses the identifier of the preloaded Result', async () => {
+    await openCounter(AT_TARGET);
+    await advanceTime(1200);
+
+    pressKey('Enter');
+
+    expect(screen.getByTestId('identifier-input')).toHaveProp('autoFocus', true);
+  });
+
+  test('the Result includes the cells counted after Continue', async () => {
+    await openCounter(AT_TARGET);
+    await advanceTime(1200);
+    fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
+    tapTile('band');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Finish' }));
+
+    expect(screen.getByTestId('result-total')).toHaveTextContent('101');
+  });
+
+  test('the Result includes the cell that replaced an undone one', async () => {
+    await openCounter({ counts: { lymphocyte: 100 } });
+    await advanceTime(1200);
+
+    // One `act`, so that no render separates the three inputs.
+    act(() => {
+      pressKey('Backspace');
+      tapTile('band');
+      pressKey('Enter');
+    });
+
+    expect(screen.getByTestId('result-row-band')).toHaveAccessibleName(/1\.0%/);
   });
 });
