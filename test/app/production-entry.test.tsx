@@ -16,6 +16,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('@react-native-community/datetimepicker', () => () => null);
 jest.mock('@react-native-documents/viewer', () => ({}));
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: async () => {},

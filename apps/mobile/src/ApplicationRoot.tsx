@@ -1,6 +1,6 @@
 import { ExpoRoot } from 'expo-router';
-import { routeContext } from './route-context';
 import { ServicesContext, type Services } from '@/services/services';
+import { routeContext } from './route-context';
 
 interface ApplicationRootProps {
   services: Services;
