@@ -9,15 +9,16 @@ import { withBackend } from './with-backend';
 // At least two, because `unit` and `audit` are the longest checks and would end on a single core.
 const WORKER_COUNT = Math.min(4, Math.ceil(availableParallelism() / 2) + 1);
 
+const JEST = ['jest', '--workerIdleMemoryLimit=1GB'] as const;
 const PLAYWRIGHT = ['playwright', 'test', '--config=test', `--workers=${WORKER_COUNT}`] as const;
 
 const COMMANDS = {
   format: ['prettier', '--check', '--cache', '.'],
   lint: ['eslint', '.', '--max-warnings=0'],
   types: ['tsc', '--build'],
-  release: ['jest', '--runInBand', '--config=jest.release.config.js'],
-  unit: ['jest', `--maxWorkers=${WORKER_COUNT}`, '--workerIdleMemoryLimit=1GB'],
-  emulator: ['jest', '--runInBand', '--config=jest.emulator.config.js'],
+  release: [...JEST, '--maxWorkers=1', '--config=jest.release.config.js'],
+  unit: [...JEST, `--maxWorkers=${WORKER_COUNT}`],
+  emulator: [...JEST, '--maxWorkers=1', '--config=jest.emulator.config.js'],
   e2e: [...PLAYWRIGHT, '--project=e2e'],
   audit: [...PLAYWRIGHT, '--project=audit'],
 } satisfies Record<string, [string, ...string[]]>;
