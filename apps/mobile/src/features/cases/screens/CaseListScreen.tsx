@@ -21,6 +21,8 @@ import { UnreadableRecordsNotice } from '../components/UnreadableRecordsNotice';
 
 /** In points beyond each edge of the list. A keystroke in the search renders these rows too. */
 const DRAW_DISTANCE = 150;
+/** The list computes a position for each of its rows, so it receives them a page at a time. */
+const PAGE_SIZE = 100;
 
 function formatMatchCount(matchCount: number, isFullyLoaded: boolean): string {
   const text = formatCaseCount(matchCount);
@@ -35,12 +37,15 @@ export function CaseListScreen() {
   const listRef = useRef<FlashListRef<CaseEntry>>(null);
   const [filter, setFilter] = useState(EMPTY_CASE_FILTER);
   const matches = useMemo(() => filterCases(entries, filter), [entries, filter]);
+  const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
+  const rows = useMemo(() => matches.slice(0, rowLimit), [matches, rowLimit]);
   const isFiltered = Boolean(filter.query.trim() || filter.mode || filter.fromDay || filter.toDay);
   const matchCountText = formatMatchCount(matches.length, isFullyLoaded);
   useAnnouncement(isFiltered && isFullyLoaded ? matchCountText : null);
 
   function updateFilter(changes: Partial<CaseFilter>) {
     setFilter({ ...filter, ...changes });
+    setRowLimit(PAGE_SIZE);
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
@@ -84,7 +89,9 @@ export function CaseListScreen() {
       {entries.length > 0 && <CaseFilterBar filter={filter} onChange={updateFilter} />}
       <FlashList
         ref={listRef}
-        data={matches}
+        data={rows}
+        onEndReached={() => setRowLimit(rows.length + PAGE_SIZE)}
+        onEndReachedThreshold={2}
         drawDistance={DRAW_DISTANCE}
         refreshControl={refreshControl}
         keyExtractor={(entry) => entry.savedCase.id}
