@@ -45,9 +45,15 @@ export function scaleText(fontScale: number): void {
   }
 
   updateRules();
-  new MutationObserver(updateRules).observe(document.body, {
-    subtree: true,
-    childList: true,
-    attributeFilter: ['class'],
-  });
+  // A resize changes the inline font size of tile text, which the rules would otherwise override.
+  const affectsText = ({ attributeName, target }: MutationRecord) =>
+    attributeName !== 'style' || (target as Element).hasAttribute('data-scaled-text');
+  new MutationObserver((mutations) => mutations.some(affectsText) && updateRules()).observe(
+    document.body,
+    {
+      subtree: true,
+      childList: true,
+      attributeFilter: ['class', 'style'],
+    },
+  );
 }
