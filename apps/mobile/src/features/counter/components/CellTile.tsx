@@ -6,6 +6,7 @@ import type { Frame } from '../layout/counter-layout';
 import {
   getFittedFontSize,
   getTileLayout,
+  widenTextFrame,
   type TextFrame,
   type TileLayout,
 } from '../layout/tile-layout';
@@ -26,7 +27,7 @@ function TileFigure({ frame, ...textProps }: LiveTextProps & { frame: TextFrame 
   const fontSize = useCountState((state) =>
     getFittedFontSize(textProps.selectText(state).length, frame),
   );
-  return <LiveText style={[styles.part, frame, { fontSize }]} {...textProps} />;
+  return <LiveText style={[styles.part, widenTextFrame(frame), { fontSize }]} {...textProps} />;
 }
 
 /** The parts that no count changes. */

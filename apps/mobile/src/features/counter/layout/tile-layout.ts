@@ -109,3 +109,10 @@ export function getFittedFontSize(characterCount: number, frame: TextFrame): num
     Math.floor(frame.width / (characterCount * CHARACTER_WIDTH_RATIO)),
   );
 }
+
+/** Adds room on the free side, so that a figure never wraps in a system font with wider digits. */
+export function widenTextFrame(frame: TextFrame): TextFrame {
+  const extraWidth = Math.round(frame.width / 3);
+  const left = frame.textAlign === 'right' ? frame.left - extraWidth : frame.left;
+  return { ...frame, left, width: frame.width + extraWidth };
+}
