@@ -48,7 +48,6 @@ describe('getBalance', () => {
       rewardedAdsLeft: 5,
       rewardedAdsResetAt: Date.parse('2027-01-09T00:00:00Z'),
       ledgerSequence: 1,
-      insightRevision: 0,
       accountToken: expect.any(String),
       availability: { insights: true, rewardedAds: true, stores: ['app-store', 'google-play'] },
     });

@@ -44,7 +44,7 @@ describe('a successful run', () => {
       status: 'done',
       ...MODEL_ANSWER,
     });
-    expect(response.balance).toMatchObject({ free: 4, insightRevision: 2 });
+    expect(response.balance).toMatchObject({ free: 4 });
     expect(await user.readInsights()).toEqual([response.insight]);
   });
 

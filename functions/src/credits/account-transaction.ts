@@ -40,7 +40,8 @@ export class AccountTransaction {
   readonly userReference: DocumentReference;
   readonly now: number;
   credits: CreditState;
-  insightRevision: number;
+  /** The highest `revision` of the account's insights; 0 before the first. */
+  private insightRevision: number;
   private readonly userSnapshot: DocumentSnapshot;
   private readonly batch: WriteBatch;
   private hasWrites = false;

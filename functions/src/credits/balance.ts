@@ -30,7 +30,7 @@ export function getCurrentBalance(
   transaction: AccountTransaction,
 ): Balance {
   transaction.applyCreditChange(applyMonthlyGrant(transaction.credits, transaction.now));
-  const { credits, insightRevision, now, userReference } = transaction;
+  const { credits, now, userReference } = transaction;
   return {
     free: credits.free,
     paid: credits.paid,
@@ -38,7 +38,6 @@ export function getCurrentBalance(
     rewardedAdsLeft: getRewardedAdsLeft(credits, now),
     rewardedAdsResetAt: getNextUtcDayStart(now),
     ledgerSequence: credits.ledgerSequence,
-    insightRevision,
     accountToken: getAccountToken(userReference.id),
     availability: {
       insights: dependencies.getInsightModel() !== null,

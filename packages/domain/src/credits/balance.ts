@@ -18,8 +18,6 @@ export const balanceSchema = z.object({
   rewardedAdsResetAt: timestampSchema,
   /** The `sequence` of the newest ledger row. Of two balances, the higher one is newer. */
   ledgerSequence: z.int().nonnegative(),
-  /** The highest `revision` of the account's insights; 0 before the first. */
-  insightRevision: z.int().nonnegative(),
   /** Passed to the store with a purchase: Apple's `appAccountToken`, Google's `obfuscatedAccountId`. */
   accountToken: z.uuid(),
   /** What the server is configured for. The app must not sell a pack that cannot be verified. */
