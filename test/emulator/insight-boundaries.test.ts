@@ -8,46 +8,38 @@ import {
 } from '../../functions/src/insights/insight-cleanup';
 import { startLoopbackServer } from '../fakes/loopback-server';
 import { buildCompletionReply, buildErrorReply } from '../fixtures/chat-completions';
+import { getRefusalReason } from './support/credit-server';
 import {
-  addCreditUser,
-  createCreditServer,
-  getRefusalReason,
+  createInsightFixture,
   REFUNDED_LEDGER,
   SPENT_LEDGER,
-  startBlockedRun,
   UNSPENT_LEDGER,
-  type CreditServer,
-  type CreditUser,
-} from './support/credit-server';
+} from './support/insight-fixture';
 
 jest.mock('firebase-functions/logger');
 
-let server: CreditServer;
-let user: CreditUser;
-let request: Awaited<ReturnType<CreditUser['uploadCase']>>;
+let server, user, request, startBlockedRun;
 
 beforeEach(async () => {
-  server = createCreditServer();
-  user = await addCreditUser(server);
-  request = await user.uploadCase();
+  ({ server, user, request, startBlockedRun } = await createInsightFixture());
 });
 
 describe('a run in flight at the month boundary', () => {
   async function startRunBeforeMidnight() {
     server.setTime('2027-01-31T23:59:50Z');
-    const run = await startBlockedRun(server, user, request);
+    const run = await startBlockedRun();
     server.advanceSeconds(20);
     return run;
   }
 
   test('is paid by the old month when it succeeds', async () => {
-    await (await startRunBeforeMidnight()).succeed();
+    await (await startRunBeforeMidnight()).resolveModel();
 
     expect(await user.readLedger()).toEqual([...SPENT_LEDGER, 'monthly free -4', 'monthly free 5']);
   });
 
   test('is refunded after the grant when it fails, so the refund does not expire', async () => {
-    await (await startRunBeforeMidnight()).fail();
+    await (await startRunBeforeMidnight()).rejectModel();
 
     expect(await user.readLedger()).toEqual([
       ...SPENT_LEDGER,
@@ -61,7 +53,7 @@ describe('a run in flight at the month boundary', () => {
     await user.spendCredits(5);
     await user.verifyReceipt(user.createReceipt());
 
-    await (await startRunBeforeMidnight()).fail();
+    await (await startRunBeforeMidnight()).rejectModel();
 
     expect(await user.readBuckets()).toEqual({ free: 5, paid: 10 });
   });
@@ -83,7 +75,7 @@ describe('the deletion of a case', () => {
   });
 
   test('refunds a running insight once, although the event is delivered twice', async () => {
-    await startBlockedRun(server, user, request);
+    await startBlockedRun();
     await user.deleteCase(request.caseId);
 
     await Promise.all([runTrigger(), runTrigger()]);
@@ -95,11 +87,11 @@ describe('the deletion of a case', () => {
     ['after the trigger', runTrigger],
     ['before the trigger', async () => {}],
   ])('drops and refunds an answer that arrives %s', async (_, beforeAnswer) => {
-    const run = await startBlockedRun(server, user, request);
+    const run = await startBlockedRun();
     await user.deleteCase(request.caseId);
     await beforeAnswer();
 
-    expect(await getRefusalReason(run.succeed())).toBe('case_not_found');
+    expect(await getRefusalReason(run.resolveModel())).toBe('case_not_found');
     expect(await user.readInsights()).toEqual([]);
     expect(await user.readLedger()).toEqual(REFUNDED_LEDGER);
   });
@@ -114,13 +106,13 @@ describe('the deletion of a case', () => {
 });
 
 describe('the deletion of an account', () => {
-  test.each(['succeed', 'fail'] as const)(
-    'is not undone by a run that goes on to %s',
-    async (end) => {
-      const run = await startBlockedRun(server, user, request);
+  test.each(['resolveModel', 'rejectModel'] as const)(
+    'is not undone by a run that ends with %s',
+    async (methodName) => {
+      const run = await startBlockedRun();
       await server.firestore.recursiveDelete(user.reference);
 
-      expect(await getRefusalReason(run[end]())).toBe('account_inactive');
+      expect(await getRefusalReason(run[methodName]())).toBe('account_inactive');
       expect(await server.firestore.collection('users').listDocuments()).toEqual([]);
     },
   );
@@ -136,7 +128,7 @@ describe('the deletion of an account', () => {
   });
 
   test('is left alone by the lease cleanup', async () => {
-    await startBlockedRun(server, user, request);
+    await startBlockedRun();
     await user.reference.update({ status: 'deleting' });
     server.advanceSeconds(120);
 
@@ -177,7 +169,7 @@ describe('marker strings in every client field', () => {
       requestId: 'MARKER-request',
     };
 
-    await user.generateInsight(markedRequest).finally(modelServer.stop);
+    await user.generateInsight(markedRequest).finally(modelServer.stopServer);
 
     const logEntries = logFunctions.flatMap((logFunction) => logFunction.mock.calls);
     expect([modelServer.requests.length, logEntries.length]).toEqual([1, logCount]);

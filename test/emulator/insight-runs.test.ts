@@ -4,28 +4,20 @@ import { generateInsight } from '../../functions/src/insights/generate-insight';
 import { failExpiredInsights } from '../../functions/src/insights/insight-cleanup';
 import { InsightModelError } from '../../functions/src/insights/insight-model';
 import { MODEL_ANSWER } from '../fixtures/chat-completions';
+import { addCreditUser, getRefusalReason } from './support/credit-server';
 import {
-  addCreditUser,
-  createCreditServer,
-  getRefusalReason,
+  createInsightFixture,
   REFUNDED_LEDGER,
   SPENT_LEDGER,
-  startBlockedRun,
   UNSPENT_LEDGER,
-  type CreditServer,
-  type CreditUser,
-} from './support/credit-server';
+} from './support/insight-fixture';
 
 jest.mock('firebase-functions/logger');
 
-let server: CreditServer;
-let user: CreditUser;
-let request: Awaited<ReturnType<CreditUser['uploadCase']>>;
+let server, user, request, startBlockedRun;
 
 beforeEach(async () => {
-  server = createCreditServer();
-  user = await addCreditUser(server);
-  request = await user.uploadCase();
+  ({ server, user, request, startBlockedRun } = await createInsightFixture());
 });
 
 describe('a successful run', () => {
@@ -80,13 +72,13 @@ describe('a repeated request', () => {
   });
 
   test('reports a run that is in flight', async () => {
-    await startBlockedRun(server, user, request);
+    await startBlockedRun();
 
     expect((await user.generateInsight(request)).insight.status).toBe('running');
   });
 
   test('does not run or refund a failed insight again', async () => {
-    await (await startBlockedRun(server, user, request)).fail();
+    await (await startBlockedRun()).rejectModel();
 
     expect((await user.generateInsight(request)).insight.status).toBe('failed');
     expect(await user.readLedger()).toEqual(REFUNDED_LEDGER);
@@ -159,7 +151,7 @@ describe('a failed run', () => {
 
 describe('a function that dies after the spend', () => {
   test('keeps its lease for 120 s', async () => {
-    await startBlockedRun(server, user, request);
+    await startBlockedRun();
     server.advanceSeconds(119);
 
     await failExpiredInsights(server);
@@ -168,7 +160,7 @@ describe('a function that dies after the spend', () => {
   });
 
   test('is refunded once when two cleanups and a repeat race', async () => {
-    await startBlockedRun(server, user, request);
+    await startBlockedRun();
     server.advanceSeconds(120);
 
     await Promise.all([
@@ -184,7 +176,7 @@ describe('a function that dies after the spend', () => {
     ['the cleanup', () => failExpiredInsights(server)],
     ['a repeat', () => user.generateInsight(request)],
   ])('is marked as failed by %s', async (_, settleLease) => {
-    await startBlockedRun(server, user, request);
+    await startBlockedRun();
     server.advanceSeconds(120);
 
     await settleLease();
@@ -193,11 +185,11 @@ describe('a function that dies after the spend', () => {
   });
 
   test('has its late answer dropped', async () => {
-    const run = await startBlockedRun(server, user, request);
+    const run = await startBlockedRun();
     server.advanceSeconds(120);
     await failExpiredInsights(server);
 
-    expect(await run.succeed()).toMatchObject({ insight: { status: 'failed' } });
+    expect(await run.resolveModel()).toMatchObject({ insight: { status: 'failed' } });
     expect(await user.readLedger()).toEqual(REFUNDED_LEDGER);
   });
 });

@@ -38,7 +38,7 @@ export async function startLoopbackServer(getReply: (request: RecordedRequest) =
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     requests,
-    async stop() {
+    async stopServer() {
       server.close();
       server.closeAllConnections();
       await once(server, 'close');

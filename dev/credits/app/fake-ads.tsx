@@ -9,8 +9,8 @@ export const fakeAds: AdService = {
   isAvailable: true,
   Banner: FakeBanner,
   async showRewardedAd() {
-    const status = await showSystemSheet<FakeAdOutcome>((close) => (
-      <FakeRewardedAd onClose={close} />
+    const status = await showSystemSheet<FakeAdOutcome>((closeSheet) => (
+      <FakeRewardedAd onClose={closeSheet} />
     ));
     if (status === 'failed') throw new Error('The fake ad was told to fail');
     if (status === 'canceled') return { status };

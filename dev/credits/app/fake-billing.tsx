@@ -57,11 +57,11 @@ export function createFakeBilling(storage: KeyValueStorage): Billing {
     listProducts: async (productIds) =>
       productIds.map((productId) => ({ productId, localizedPrice: PRICES[productId] })),
     async orderProduct(productId, accountToken) {
-      const method = await showSystemSheet<PaymentMethod | null>((close) => (
+      const method = await showSystemSheet<PaymentMethod | null>((closeSheet) => (
         <FakePurchaseSheet
           productName={`${PACK_SIZES[productId]} insight credits`}
           price={PRICES[productId]}
-          onClose={close}
+          onClose={closeSheet}
         />
       ));
       if (method === null) return 'canceled';

@@ -8,7 +8,7 @@ const useSheetStore = create<{ sheet: ReactNode }>(() => ({ sheet: null }));
 
 /** Shows a sheet over the app, as an ad or store SDK does, and resolves with its result. */
 export function showSystemSheet<Result>(
-  renderSheet: (close: (result: Result) => void) => ReactNode,
+  renderSheet: (closeSheet: (result: Result) => void) => ReactNode,
 ): Promise<Result> {
   return new Promise((resolve) => {
     const sheet = renderSheet((result) => {

@@ -13,11 +13,6 @@ import { buildSavedCase } from '../../fixtures/cases';
 import { MODEL_ANSWER } from '../../fixtures/chat-completions';
 import { createActiveUser, createTestProject } from './admin';
 
-/** What `readLedger` returns for a new account before, during and after a failed insight. */
-export const UNSPENT_LEDGER = ['monthly free 5'];
-export const SPENT_LEDGER = [...UNSPENT_LEDGER, 'spend free -1'];
-export const REFUNDED_LEDGER = [...SPENT_LEDGER, 'refund free 1'];
-
 /** Lowers a balance through the ledger, as `count` earlier insights would have. */
 export function spendCredits(
   firestore: Firestore,
@@ -114,29 +109,6 @@ export async function addCreditUser(server: CreditServer): Promise<CreditUser> {
   const userId = await createActiveUser(server.firestore);
   await grantMonthlyCredits(server, userId);
   return createCreditUser(server, userId);
-}
-
-/** Resolves once the credit is spent and the model is called. The model then waits for the test. */
-export function startBlockedRun(server: CreditServer, user: CreditUser, request: unknown) {
-  return new Promise<Record<'succeed' | 'fail', () => Promise<unknown>>>((resolve, reject) => {
-    server.model.generateAnswer.mockImplementationOnce(
-      () =>
-        new Promise((resolveAnswer, rejectAnswer) => {
-          resolve({
-            succeed() {
-              resolveAnswer(MODEL_ANSWER);
-              return response;
-            },
-            fail() {
-              rejectAnswer(new Error('The model is unavailable'));
-              return response;
-            },
-          });
-        }),
-    );
-    const response = user.generateInsight(request);
-    response.catch(reject);
-  });
 }
 
 /** Resolves with the reason of a refusal, or with "accepted". Any other error is rethrown. */

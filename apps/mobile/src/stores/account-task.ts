@@ -31,7 +31,7 @@ export function createAccountTask(
       retryCount = 0;
     } else if (isStarted) {
       const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** retryCount++, MAX_RETRY_DELAY_MS);
-      retryTimer = setTimeout(run, delayMs);
+      retryTimer = setTimeout(requestRun, delayMs);
     }
   }
 
@@ -44,21 +44,21 @@ export function createAccountTask(
   }
 
   /** Resolves after a run that began after this call. Never rejects. */
-  function run(): Promise<void> {
+  function requestRun(): Promise<void> {
     isRunRequested = true;
     activeRun ??= Promise.resolve().then(runWhileRequested);
     return activeRun;
   }
 
   /** Returns the function that stops the task. */
-  function start(): () => void {
+  function startTask(): () => void {
     isStarted = true;
     const unsubscribers = [
-      account.subscribe(run),
-      onlineManager.subscribe(run),
-      focusManager.subscribe((isFocused) => isFocused && run()),
+      account.subscribe(requestRun),
+      onlineManager.subscribe(requestRun),
+      focusManager.subscribe((isFocused) => isFocused && requestRun()),
     ];
-    void run();
+    void requestRun();
     return () => {
       isStarted = false;
       clearTimeout(retryTimer);
@@ -66,5 +66,5 @@ export function createAccountTask(
     };
   }
 
-  return { run, start };
+  return { requestRun, startTask };
 }

@@ -20,7 +20,7 @@ const NOT_FOUND = {
 const UNAUTHENTICATED = { status: 401, body: 'Unauthenticated' };
 
 let server;
-afterEach(() => server.stop());
+afterEach(() => server.stopServer());
 
 function buildTransactionReply(overrides = {}) {
   const transaction = {

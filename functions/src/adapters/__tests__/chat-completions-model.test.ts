@@ -14,9 +14,9 @@ jest.mock('firebase-functions/logger');
 const INPUT = buildInsightInput({ panel: 'std6', counts: { band: 70, lymphocyte: 30 } });
 
 let server;
-afterEach(() => server.stop());
+afterEach(() => server.stopServer());
 
-async function runAgainst(reply, modelOverrides = {}) {
+async function runModelWithReply(reply, modelOverrides = {}) {
   server = await startLoopbackServer(() => reply);
   const settings = { baseUrl: `${server.url}/v1`, model: 'test-model', apiKey: 'test-key' };
   return runModel({ ...createChatCompletionsModel(settings), ...modelOverrides }, INPUT);
@@ -27,11 +27,14 @@ function buildAnswerReply(overrides) {
 }
 
 it('returns the three sections of an answer', async () => {
-  expect(await runAgainst(buildCompletionReply())).toEqual({ status: 'done', ...MODEL_ANSWER });
+  expect(await runModelWithReply(buildCompletionReply())).toEqual({
+    status: 'done',
+    ...MODEL_ANSWER,
+  });
 });
 
 it('posts to the configured address with the API key', async () => {
-  await runAgainst(buildCompletionReply());
+  await runModelWithReply(buildCompletionReply());
 
   expect(server.requests).toMatchObject([
     { method: 'POST', path: '/v1/chat/completions', headers: { authorization: 'Bearer test-key' } },
@@ -39,7 +42,7 @@ it('posts to the configured address with the API key', async () => {
 });
 
 it('sends only the model name, the instructions, the input and a strict answer schema', async () => {
-  await runAgainst(buildCompletionReply());
+  await runModelWithReply(buildCompletionReply());
 
   expect(JSON.parse(server.requests[0].body)).toEqual({
     model: 'test-model',
@@ -79,18 +82,18 @@ it.each([
   ['a gateway error', 'model_error', { status: 502, body: 'Bad Gateway' }],
   ['a dropped connection', 'model_error', 'disconnect'],
 ])('reports %s as %s', async (_, failureReason, reply) => {
-  expect(await runAgainst(reply)).toEqual({ status: 'failed', failureReason });
+  expect(await runModelWithReply(reply)).toEqual({ status: 'failed', failureReason });
 });
 
 it('stops waiting at the timeout', async () => {
-  expect(await runAgainst('no-response', { timeoutMs: 50 })).toEqual({
+  expect(await runModelWithReply('no-response', { timeoutMs: 50 })).toEqual({
     status: 'failed',
     failureReason: 'model_timeout',
   });
 });
 
 it('logs the HTTP status of an error, but not its body, which can quote the key', async () => {
-  await runAgainst(buildErrorReply(401, 'invalid_api_key', 'Incorrect API key: test-key'));
+  await runModelWithReply(buildErrorReply(401, 'invalid_api_key', 'Incorrect API key: test-key'));
 
   expect(logger.error).toHaveBeenLastCalledWith('Insight generation failed', {
     failureReason: 'model_error',

@@ -18,7 +18,7 @@ const TOKEN_REPLY = {
 };
 
 let server;
-afterEach(() => server.stop());
+afterEach(() => server.stopServer());
 
 function buildPurchaseReply(overrides = {}) {
   return {

@@ -37,8 +37,8 @@ export function CreditProvider({ children }: { children: ReactNode }) {
     };
   });
 
-  useEffect(() => queues.rewardQueue?.start(), [queues]);
-  useEffect(() => queues.purchaseQueue?.start(), [queues]);
+  useEffect(() => queues.rewardQueue?.startTask(), [queues]);
+  useEffect(() => queues.purchaseQueue?.startTask(), [queues]);
 
   return <CreditContext value={queues}>{children}</CreditContext>;
 }

@@ -100,18 +100,18 @@ export function createPurchaseQueue({
     if ((await billing.orderProduct(productId, accountToken)) === 'canceled') return;
     // The connection may have dropped since the payment, and then the task does not run.
     store.setState({ userId, purchases: [{ productId, status: 'unconfirmed' }] });
-    await task.run();
+    await task.requestRun();
   }
 
   /** Returns the function that stops the queue. */
-  function start(): () => void {
-    const stopTask = task.start();
-    const unsubscribe = billing.subscribe(task.run);
+  function startTask(): () => void {
+    const stopTask = task.startTask();
+    const unsubscribe = billing.subscribe(task.requestRun);
     return () => {
       stopTask();
       unsubscribe();
     };
   }
 
-  return { store, run: task.run, start, buyPack };
+  return { store, startTask, buyPack };
 }

@@ -96,7 +96,7 @@ export function createRewardQueue({
   /** Resolves after the first attempt to claim the reward, whatever its outcome. */
   async function addReward(userId: string, rewardToken: string): Promise<void> {
     await updateTokens(userId, (tokens) => [...tokens, rewardToken]);
-    await task.run();
+    await task.requestRun();
   }
 
   return { ...task, store, addReward };

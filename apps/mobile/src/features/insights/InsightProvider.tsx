@@ -35,7 +35,7 @@ export function InsightProvider({ children }: { children: ReactNode }) {
     return { store, engine };
   });
 
-  useEffect(() => value.engine?.start(), [value]);
+  useEffect(() => value.engine?.startEngine(), [value]);
 
   return <InsightContext value={value}>{children}</InsightContext>;
 }

@@ -19,17 +19,21 @@ export function createInsightEngine({ stores, ...dependencies }: InsightEngineDe
   const { store, service } = dependencies;
   const queue = createInsightQueue({ environment, account, ...dependencies });
   // A pulled insight may still be running, and the queue follows it to its end.
-  const pull = createInsightPull({ account, storage, store, service, onPull: queue.run });
+  const pull = createInsightPull({ account, storage, store, service, onPull: queue.requestRun });
 
   /** Stored insights show offline too, when neither task runs. A failed load is left to them. */
-  function loadForUser(): void {
-    if (account.getUserId() !== null) store.loadRecords().catch(queue.run);
+  function loadStoredInsights(): void {
+    if (account.getUserId() !== null) store.loadRecords().catch(queue.requestRun);
   }
 
   /** Returns the function that stops the engine. */
-  function start(): () => void {
-    loadForUser();
-    const stopFunctions = [account.subscribe(loadForUser), queue.start(), pull.start()];
+  function startEngine(): () => void {
+    loadStoredInsights();
+    const stopFunctions = [
+      account.subscribe(loadStoredInsights),
+      queue.startTask(),
+      pull.startTask(),
+    ];
     return () => stopFunctions.forEach((stop) => stop());
   }
 
@@ -43,5 +47,5 @@ export function createInsightEngine({ stores, ...dependencies }: InsightEngineDe
     ]);
   }
 
-  return { queue, pull, start, clearUserData };
+  return { queue, pull, startEngine, clearUserData };
 }

@@ -18,7 +18,7 @@ export function useCaseInsights(caseId: string): CaseInsights {
   useEffect(() => {
     if (!userId || ownerId !== userId || !isOnline) return;
     // After a failure the stored insights still show, and the background pull retries.
-    engine?.pull.pullCaseInsights(userId, caseId).catch(engine.pull.run);
+    engine?.pull.pullCaseInsights(userId, caseId).catch(engine.pull.requestRun);
   }, [engine, userId, ownerId, caseId, isOnline]);
 
   return useMemo(() => selectCaseInsights(state, userId, caseId), [state, userId, caseId]);

@@ -8,6 +8,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { createStore } from 'zustand';
 import type { BalanceCache } from '@/features/credits/balance-query';
 import { getRequestRefusal } from '@/features/credits/request-refusal';
+import type { UploadOutcome } from '@/features/sync/engine/sync-engine';
 import type { InsightService } from '@/services/insight-service';
 import type { AccountStore } from '@/stores/account-store';
 import { createAccountTask, type TaskOutcome } from '@/stores/account-task';
@@ -22,7 +23,7 @@ export interface InsightQueueDependencies {
   store: InsightStore;
   service: InsightService;
   balanceCache: BalanceCache;
-  uploadCase(caseId: string): Promise<'synced' | 'refused' | 'unreachable'>;
+  uploadCase(caseId: string): Promise<UploadOutcome>;
 }
 
 /** Sends each stored request until the server has answered it, one at a time and in order. */
@@ -145,7 +146,7 @@ export function createInsightQueue({
       status: 'queued',
       refusalReason: null,
     });
-    void task.run();
+    void task.requestRun();
   }
 
   /** Cancels a queued request, or dismisses a refused one. Does nothing once it has been sent. */

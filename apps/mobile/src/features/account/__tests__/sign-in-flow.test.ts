@@ -20,7 +20,7 @@ async function createDevice() {
 
   async function openScreen(linkCode?: string) {
     const flow = createSignInFlow({ stores, ...server });
-    await flow.start(linkCode);
+    await flow.loadInitialState(linkCode);
     return flow;
   }
 

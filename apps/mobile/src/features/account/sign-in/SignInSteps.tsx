@@ -31,7 +31,7 @@ export function SignInSteps({ auth, session, linkCode }: SignInStepsProps) {
   const step = useStore(flow.store, (state) => state.step);
 
   useEffect(() => {
-    if (!isSignedIn && step === 'loading') void flow.start(linkCode);
+    if (!isSignedIn && step === 'loading') void flow.loadInitialState(linkCode);
   }, [flow, isSignedIn, step, linkCode]);
 
   useEffect(() => {

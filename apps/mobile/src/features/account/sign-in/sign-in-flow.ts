@@ -59,7 +59,7 @@ export function createSignInFlow({ stores, requestSignIn, signIn }: SignInFlowDe
   const { getState, setState } = store;
 
   /** The address never comes from the link: a stranger's link would receive the user's cases. */
-  async function start(linkCode: string | undefined): Promise<void> {
+  async function loadInitialState(linkCode: string | undefined): Promise<void> {
     const [request] = await Promise.all([readPendingSignIn(storage), cases.loadAllCases()]);
     const code = signInCodeSchema.safeParse(linkCode).data ?? '';
     const unownedEntries = listUnownedEntries(cases.getState().entries);
@@ -158,7 +158,7 @@ export function createSignInFlow({ stores, requestSignIn, signIn }: SignInFlowDe
 
   return {
     store,
-    start,
+    loadInitialState,
     enterEmail,
     sendCode,
     continueWithoutSending,

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Text } from 'react-native';
+import { pressButton, settleQueries } from '@test/app/queries';
 import { advanceTime, renderApp, restartApp } from '@test/app/render-app';
 import { createFakeBackend } from '@test/fakes/fake-backend';
 import { createFakeAds, createFakeBilling, createFakeCredits } from '@test/fakes/fake-credits';
@@ -10,9 +11,6 @@ import { buildBalance, buildLedgerRow } from '@test/fixtures/credits';
 
 const ADS_WITH_BANNER = { ...createFakeAds(), Banner: () => <Text>Banner ad</Text> };
 
-/** react-query notifies its observers on a timer. */
-const settleQueries = () => advanceTime(10);
-
 async function openCredits({ credits = createFakeCredits(), url = '/credits', ...services } = {}) {
   const backend = { ...createFakeBackend(), credits };
   const renderedServices = await renderApp({
@@ -22,11 +20,6 @@ async function openCredits({ credits = createFakeCredits(), url = '/credits', ..
   });
   await settleQueries();
   return renderedServices;
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await settleQueries();
 }
 
 describe('the balance', () => {

@@ -33,7 +33,7 @@ async function launchDevice({
   const dependencies = { ...stores, billing, service, balanceCache, showMessage };
   const rewards = createRewardQueue(dependencies);
   const purchases = createPurchaseQueue(dependencies);
-  stopFunctions = [rewards.start(), purchases.start()];
+  stopFunctions = [rewards.startTask(), purchases.startTask()];
   await advanceTimers();
   const getBalance = () => queryClient.getQueryData([ANA.id, 'balance']);
   return { ...dependencies, values: storage.values, rewards, purchases, getBalance };

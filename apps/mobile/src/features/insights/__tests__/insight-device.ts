@@ -46,7 +46,7 @@ export async function launchDevice({ values, serverInsights }: DeviceOptions = {
   const balanceCache = { setBalance: jest.fn(), invalidateBalance: jest.fn() };
   const store = createInsightStore(stores.storage, stores.cases);
   const engine = createInsightEngine({ stores, store, service, balanceCache, uploadCase });
-  stopEngine = engine.start();
+  stopEngine = engine.startEngine();
   await advanceTimers();
 
   return {

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { RefusalError } from '@/services/backend';
-import { advanceTime, renderApp } from '@test/app/render-app';
+import { pressButton, settleQueries } from '@test/app/queries';
+import { renderApp } from '@test/app/render-app';
 import { createFakeBackend } from '@test/fakes/fake-backend';
 import { createFakeCredits, createFakeInsights } from '@test/fakes/fake-credits';
 import { ANA } from '@test/fakes/fake-device';
@@ -11,9 +12,6 @@ import { INSIGHT_DISCLAIMER } from '../disclaimer';
 const OWNED = { ownerId: ANA.id, syncState: 'pending' };
 const ownedRecord = buildCaseRecord({}, OWNED);
 const insight = buildInsight(ownedRecord.content);
-
-/** react-query notifies its observers on a timer. */
-const settleQueries = () => advanceTime(10);
 
 async function openInsight({
   record = ownedRecord,
@@ -36,11 +34,6 @@ async function openInsight({
   });
   await settleQueries();
   return services;
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await settleQueries();
 }
 
 describe('before a request', () => {

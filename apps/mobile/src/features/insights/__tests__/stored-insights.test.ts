@@ -108,7 +108,7 @@ test('a pull in flight during clearing stores nothing', async () => {
   const device = await launchDevice();
   const response = createDeferred();
   device.service.listChangedInsights.mockReturnValueOnce(response.promise);
-  void device.engine.pull.run();
+  void device.engine.pull.requestRun();
   await advanceTimers();
 
   await device.engine.clearUserData(ANA.id);

@@ -60,7 +60,7 @@ export function ProgressNotice({ progress, queue }: ProgressNoticeProps) {
           icon={Clock}
           title="Waiting for the result"
           message="The connection was lost. Cytally keeps checking, and you will not be charged twice."
-          actions={isOnline && renderButton('Check now', queue.run)}
+          actions={isOnline && renderButton('Check now', queue.requestRun)}
         />
       );
     case 'refused':

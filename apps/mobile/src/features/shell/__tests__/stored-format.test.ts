@@ -31,8 +31,8 @@ function loadDevice() {
 }
 
 async function runTaskOnce(task) {
-  const stopTask = task.start();
-  await task.run();
+  const stopTask = task.startTask();
+  await task.requestRun();
   stopTask();
 }
 

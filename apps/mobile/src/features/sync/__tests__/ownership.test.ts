@@ -14,7 +14,7 @@ const listServerNotes = ({ server }, user) =>
     .sort();
 
 describe('a shared device', () => {
-  async function switchFromAToB() {
+  async function switchToOtherUser() {
     const tablet = await connectDevice();
     await tablet.createCase('Synced by A');
     await syncInOrder(tablet);
@@ -30,13 +30,13 @@ describe('a shared device', () => {
   }
 
   test("after A signs out and B signs in, B sees and uploads none of A's cases", async () => {
-    const tablet = await switchFromAToB();
+    const tablet = await switchToOtherUser();
     expect(tablet.listNotes()).toEqual(['Saved by B']);
     expect(listServerNotes(tablet, OTHER_USER)).toEqual(['Saved by B']);
   });
 
   test('A gets every case back, and the pending one is uploaded', async () => {
-    const tablet = await switchFromAToB();
+    const tablet = await switchToOtherUser();
     await tablet.stores.account.setUser(USER);
     await syncInOrder(tablet);
     expect(tablet.listNotes()).toEqual(['Pending for A', 'Synced by A']);
@@ -65,7 +65,7 @@ describe('a shared device', () => {
   });
 
   test("clearing local data keeps another user's cases and the server's", async () => {
-    const tablet = await switchFromAToB();
+    const tablet = await switchToOtherUser();
     tablet.controls.failure = 'unreachable';
     await tablet.engine.clearLocalData();
     expect([tablet.listNotes(), listServerNotes(tablet, OTHER_USER)]).toEqual([[], ['Saved by B']]);

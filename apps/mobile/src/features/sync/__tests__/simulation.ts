@@ -104,9 +104,9 @@ export async function createSimulation() {
 
   async function runOperation({ type, deviceIndex, choice, durationMs }: Operation): Promise<void> {
     const device = devices[deviceIndex];
-    const choose = <Item>(items: readonly Item[]) => items[choice % items.length];
-    const caseId = choose(device.stores.cases.getState().entries)?.savedCase.id;
-    const draftId = choose(device.stores.drafts.getState().drafts)?.id;
+    const selectItem = <Item>(items: readonly Item[]) => items[choice % items.length];
+    const caseId = selectItem(device.stores.cases.getState().entries)?.savedCase.id;
+    const draftId = selectItem(device.stores.drafts.getState().drafts)?.id;
 
     if (type === 'create') await createCase(device);
     if ((type === 'edit' || type === 'startEdit') && caseId)
@@ -120,7 +120,7 @@ export async function createSimulation() {
         pendingSteps.filter((_, index) => index % 4 !== choice % 5),
         true,
       );
-    if (type === 'drop' && pendingSteps.length > 0) settleSteps([choose(pendingSteps)], false);
+    if (type === 'drop' && pendingSteps.length > 0) settleSteps([selectItem(pendingSteps)], false);
     if (type === 'toggleOutage') outages[deviceIndex] = !outages[deviceIndex];
     if (type === 'skewClock') clockOffsets[deviceIndex] += choice % 2 ? durationMs : -durationMs;
     if (type === 'restart') {

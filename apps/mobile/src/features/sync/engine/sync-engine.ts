@@ -37,7 +37,7 @@ export function createSyncEngine({ stores, remote, isOnline }: EngineDependencie
   let queuedCycle: Promise<void> | null = null;
 
   function closeSession(): void {
-    session?.close();
+    session?.markClosed();
     session = null;
     runningCycle = Promise.resolve();
     queuedCycle = null;

@@ -11,7 +11,7 @@ interface SessionDependencies {
 
 export type SyncSession = ReturnType<typeof createSyncSession>;
 
-/** One user's sync, from sign-in or launch on. A response that arrives after `close` is dropped. */
+/** One user's sync, from sign-in or launch on. A response after `markClosed` is dropped. */
 export function createSyncSession(dependencies: SessionDependencies) {
   let isOpen = true;
   let latestTask: Promise<unknown> = Promise.resolve();
@@ -26,9 +26,9 @@ export function createSyncSession(dependencies: SessionDependencies) {
     return result;
   }
 
-  function close(): void {
+  function markClosed(): void {
     isOpen = false;
   }
 
-  return { ...dependencies, runExclusively, close, isOpen: () => isOpen };
+  return { ...dependencies, runExclusively, markClosed, isOpen: () => isOpen };
 }
