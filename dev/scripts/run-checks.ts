@@ -3,14 +3,21 @@ import { assertServersCanStart, findChromium } from './prerequisites';
 import { buildPreview } from './preview';
 import { runCommand } from './run-command';
 import { runScript } from './run-script';
-import { parseTestCounts, type TestCounts } from './test-counts';
+import { formatTestCounts, parseTestCounts, sumTestCounts, type TestCounts } from './test-counts';
 import { withBackend } from './with-backend';
 
 // At least two, because `unit` and `audit` are the longest checks and would end on a single core.
 const WORKER_COUNT = Math.min(4, Math.ceil(availableParallelism() / 2) + 1);
 
 const JEST = ['jest', '--workerIdleMemoryLimit=1GB'] as const;
-const PLAYWRIGHT = ['playwright', 'test', '--config=test', `--workers=${WORKER_COUNT}`] as const;
+// A stall of the machine times out every browser test that is running, hence the retry.
+const PLAYWRIGHT = [
+  'playwright',
+  'test',
+  '--config=test',
+  `--workers=${WORKER_COUNT}`,
+  '--retries=1',
+] as const;
 
 const COMMANDS = {
   format: ['prettier', '--check', '--cache', '.'],
@@ -44,10 +51,9 @@ async function runCheck(name: CheckName, signal: AbortSignal): Promise<TestCount
   });
   const counts = parseTestCounts(output, isSuccessful);
   const seconds = Math.round((performance.now() - startTime) / 1000);
+  if (!isSuccessful || counts.flaky > 0) console.log(output);
   console.log(
-    isSuccessful
-      ? `PASS ${name} (${counts.passed} in ${seconds} s)`
-      : `${output}\nFAIL ${name} (${seconds} s)`,
+    `${isSuccessful ? 'PASS' : 'FAIL'} ${name}: ${formatTestCounts(counts)}, ${seconds} s`,
   );
   return counts;
 }
@@ -77,25 +83,21 @@ void runScript(async (signal) => {
   if (browserChecks.length > 0) findChromium();
   if (needsBackend) await assertServersCanStart();
 
-  async function runBrowserChecks(): Promise<TestCounts[]> {
-    if (browserChecks.length > 0) await buildPreview(signal);
-    return runInSequence(browserChecks, signal);
-  }
-
+  /** The emulator tests saturate the backend, so the browser checks start after them. */
   async function runBackendChecks(): Promise<TestCounts[]> {
-    if (!needsBackend) return [];
-    return withBackend({ signal }, () =>
-      collectResults([runInSequence(selectChecks('emulator'), signal), runBrowserChecks()]),
-    );
+    const emulatorResults = await collectResults([
+      runInSequence(selectChecks('emulator'), signal),
+      browserChecks.length > 0 ? buildPreview(signal).then(() => []) : Promise.resolve([]),
+    ]);
+    return [...emulatorResults, ...(await runInSequence(browserChecks, signal))];
   }
 
   const results = await collectResults([
     runInSequence(selectChecks('format', 'types', 'lint', 'release'), signal),
     runInSequence(selectChecks('unit'), signal),
-    runBackendChecks(),
+    needsBackend ? withBackend({ signal }, runBackendChecks) : Promise.resolve([]),
   ]);
-  const sumCounts = (key: keyof TestCounts) =>
-    results.reduce((sum, counts) => sum + counts[key], 0);
-  console.log(`\n${sumCounts('passed')} passed, ${sumCounts('failed')} failed`);
-  return sumCounts('failed') === 0;
+  const totals = sumTestCounts(results);
+  console.log(`\n${formatTestCounts(totals)}`);
+  return totals.failed === 0;
 });
