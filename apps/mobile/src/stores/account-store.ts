@@ -8,7 +8,7 @@ const ACCOUNT_KEY = 'account';
 
 const accountRecordSchema = storedRecordSchema.extend({ ownerId: z.string(), email: z.string() });
 
-export interface AccountState {
+interface AccountState {
   user: User | null;
 }
 

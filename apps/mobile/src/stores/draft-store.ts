@@ -4,7 +4,7 @@ import type { RecordStorage } from './record-storage';
 
 const DRAFT_KEY_PREFIX = 'draft:';
 
-export interface DraftState {
+interface DraftState {
   /** The drafts and working copies of every owner. A working copy has the ID of its case. */
   drafts: readonly Draft[];
 }

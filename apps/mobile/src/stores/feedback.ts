@@ -5,7 +5,7 @@ import { useServices } from '@/services/services';
 import type { SoundName } from '@/services/sound-service';
 import { useStores } from './store-hooks';
 
-export interface FeedbackRequest {
+interface FeedbackRequest {
   intent: FeedbackIntent;
   source: InputSource;
   cellCode?: CellCode;

@@ -4,7 +4,7 @@ import type { RecordStorage } from './record-storage';
 
 const VERSION_KEY_PREFIX = 'overwritten:';
 
-export interface OverwrittenVersionState {
+interface OverwrittenVersionState {
   /** The versions of every owner. */
   versions: readonly OverwrittenVersion[];
 }

@@ -5,7 +5,7 @@ import type { KeyValueStorage } from '@/services/key-value-storage';
 const RETRY_DELAY_MS = 2000;
 const BACKUP_KEY_PREFIX = 'unreadable:';
 
-export interface StorageStatus {
+interface StorageStatus {
   /** Keys whose latest value is only in memory, because its write failed. */
   failedKeys: readonly string[];
   /** Keys whose stored value could not be read or failed validation. */

@@ -62,7 +62,7 @@ export type SavedCase = z.infer<typeof savedCaseSchema>;
 const tombstoneSchema = savedCaseSchema
   .pick({ id: true, createdAt: true, updatedAt: true })
   .extend({ deleted: z.literal(true) });
-export type Tombstone = z.infer<typeof tombstoneSchema>;
+type Tombstone = z.infer<typeof tombstoneSchema>;
 
 /** The part of a case that syncs. */
 export const caseContentSchema = z.discriminatedUnion('deleted', [

@@ -5,7 +5,7 @@ import type { SavedCase } from './case';
 import { getCaseLabel } from './case-label';
 
 /** Normalized once per case, so that a keystroke only compares strings. */
-export interface SearchIndex {
+interface SearchIndex {
   text: string;
   /** The case label without separators. */
   compactLabel: string;

@@ -25,7 +25,7 @@ export type Lineage = 'myeloid' | 'erythroid' | 'megakaryocytic' | 'lymphoid' | 
 /** A missing cell code means a count of 0. */
 export type CellCounts = Partial<Record<CellCode, number>>;
 
-export interface CellType {
+interface CellType {
   label: string;
   /** At most 11 characters, for tiles and chart axes. */
   shortLabel: string;

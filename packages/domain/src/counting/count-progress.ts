@@ -12,13 +12,13 @@ export interface CountProgress {
 }
 
 export type CountAction = CountStep | { type: 'undo' };
-export type RejectionReason = 'target' | 'eventLimit' | 'belowZero' | 'nothingToUndo';
+type RejectionReason = 'target' | 'eventLimit' | 'belowZero' | 'nothingToUndo';
 
-export type CountOutcome =
+type CountOutcome =
   | { type: 'counted' | 'undone' | 'hundred' | 'target' }
   | { type: 'rejected'; reason: RejectionReason };
 
-export interface CountTransition {
+interface CountTransition {
   progress: CountProgress;
   outcome: CountOutcome;
 }

@@ -3,7 +3,7 @@ import type { CellCode } from '../catalog/cell-types';
 export type InputSource = 'tap' | 'key' | 'voice';
 
 /** A move is a `subtract` followed by a `moveIn`. Each `undo…` event reverses one earlier event. */
-export type EventKind = 'add' | 'subtract' | 'moveIn' | 'undoAdd' | 'undoSubtract';
+type EventKind = 'add' | 'subtract' | 'moveIn' | 'undoAdd' | 'undoSubtract';
 
 export interface CountEvent {
   kind: EventKind;

@@ -1,7 +1,7 @@
 export const RESERVED_KEY_NAMES = ['Backspace', 'Space', 'Enter'] as const;
 export type ReservedKeyName = (typeof RESERVED_KEY_NAMES)[number];
 
-export interface PhysicalKey {
+interface PhysicalKey {
   /** The key's position, as a W3C `KeyboardEvent.code` such as 'KeyQ' or 'Numpad7'. */
   code: string;
   /** What the key types in the active layout. */

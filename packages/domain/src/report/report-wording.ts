@@ -17,12 +17,12 @@ const VALUE_METHOD_NOTES: Partial<Record<ReportValue['code'], string>> = {
   anc: METHOD_NOTES.concentration,
 };
 
-export interface ReportDetail {
+interface ReportDetail {
   label: string;
   value: string;
 }
 
-export interface ReportFigure extends ReportDetail {
+interface ReportFigure extends ReportDetail {
   /** Either may be empty. */
   unit: string;
   remark: string;

@@ -52,7 +52,7 @@ export interface MarrowValues {
   megakaryocyteCount: number;
 }
 
-export interface Concentrations {
+interface Concentrations {
   /** In ×10⁹/L. */
   anc: number | null;
   ancPerMicroliter: number | null;
@@ -80,7 +80,7 @@ export interface Differential {
   thresholdNotices: ThresholdNotice[];
 }
 
-export interface DifferentialInput {
+interface DifferentialInput {
   panel: Panel;
   counts: CellCounts;
   wbc?: WbcMeasurement | null;

@@ -2,7 +2,7 @@ export const MAX_WBC_PER_MICROLITER = 2_000_000;
 export const MAX_WBC_TEXT_LENGTH = 12;
 const CONFIRMATION_THRESHOLD_PER_MICROLITER = 100_000;
 
-export type WbcInput =
+type WbcInput =
   | { type: 'empty' }
   | { type: 'invalid'; message: string }
   | { type: 'valid'; perMicroliter: number; needsConfirmation: boolean };

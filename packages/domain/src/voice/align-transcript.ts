@@ -7,7 +7,7 @@ export interface VoiceRevision {
   revisedText: string;
 }
 
-export interface Alignment {
+interface Alignment {
   /** The committed phrases, spelled with the leading words of the new transcript. */
   committedPhrases: VoicePhrase[];
   revision: VoiceRevision | null;

@@ -18,7 +18,7 @@ export interface RecognitionResult {
 export const END_OF_UTTERANCE: RecognitionResult = { transcript: '', isFinal: true };
 
 /** Follows one recognizer's results, so that each spoken word is committed exactly once. */
-export interface TranscriptTracker {
+interface TranscriptTracker {
   committedPhrases: VoicePhrase[];
   pendingWords: { word: string; receivedAt: number }[];
   /** The last words of the previous final result, which the next result may continue. */

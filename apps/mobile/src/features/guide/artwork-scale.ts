@@ -14,7 +14,7 @@ const BODY_FRACTIONS: Record<CellCode, number> = {
   megakaryocyte: 0.89,
 };
 
-export interface ArtworkSizes {
+interface ArtworkSizes {
   cellSize: number;
   redCellSize: number;
 }

@@ -1,6 +1,6 @@
 import { MARROW_GROUP_CELLS, type CellCode } from '@cytally/domain';
 
-export interface GuideSection {
+interface GuideSection {
   label: string;
   title: string;
   summary: string;
