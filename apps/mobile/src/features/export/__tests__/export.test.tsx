@@ -1,9 +1,10 @@
 import type { SavedCase } from '@cytally/domain';
 import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { View } from 'react-native';
 import { INSIGHT_DISCLAIMER } from '@/features/insights/disclaimer';
+import { pressControl } from '@test/app/press-control';
 import { advanceTime, renderApp } from '@test/app/render-app';
 import { createFakeBackend } from '@test/fakes/fake-backend';
 import { createFakeInsights } from '@test/fakes/fake-credits';
@@ -37,11 +38,6 @@ async function openExportWithInsight(insightFields = {}) {
   return files;
 }
 
-async function press(role: string, name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
-
 function getSharedText(files) {
   return files.contents.get(files.shareFile.mock.lastCall[0].name);
 }
@@ -66,7 +62,7 @@ describe('the Export screen', () => {
   test('opens the PDF in the viewer', async () => {
     const files = await openExport();
 
-    await press('button', 'Open');
+    await pressControl('button', 'Open');
 
     expect(files.openFile.mock.lastCall[0].name).toMatch(/^cytally-2027-01-0\d-3f9a1c07\.pdf$/);
   });
@@ -77,7 +73,7 @@ describe('the Export screen', () => {
       callback(120, 700, 250, 52),
     );
 
-    await press('button', 'Share PDF');
+    await pressControl('button', 'Share PDF');
 
     expect(files.shareFile.mock.lastCall[1]).toEqual({ x: 120, y: 700, width: 250, height: 52 });
   });
@@ -85,7 +81,7 @@ describe('the Export screen', () => {
   test('includes the notes by default', async () => {
     const files = await openExport();
 
-    await press('button', 'Share PDF');
+    await pressControl('button', 'Share PDF');
 
     expect(getSharedText(files)).toContain('Toxic granulation');
   });
@@ -93,8 +89,8 @@ describe('the Export screen', () => {
   test('leaves the notes out when their switch is off', async () => {
     const files = await openExport();
 
-    await press('switch', /Include notes/);
-    await press('button', 'Share PDF');
+    await pressControl('switch', /Include notes/);
+    await pressControl('button', 'Share PDF');
 
     expect(getSharedText(files)).not.toContain('Toxic granulation');
   });
@@ -102,7 +98,7 @@ describe('the Export screen', () => {
   test('leaves the insight out by default', async () => {
     const files = await openExportWithInsight();
 
-    await press('button', 'Share PDF');
+    await pressControl('button', 'Share PDF');
 
     expect(getSharedText(files)).not.toContain('Neutrophils predominate');
   });
@@ -110,8 +106,8 @@ describe('the Export screen', () => {
   test('exports an insight with the disclaimer', async () => {
     const files = await openExportWithInsight();
 
-    await press('switch', /Include AI insight/);
-    await press('button', 'Share PDF');
+    await pressControl('switch', /Include AI insight/);
+    await pressControl('button', 'Share PDF');
 
     expect(getSharedText(files)).toContain('Neutrophils predominate');
     expect(getSharedText(files)).toContain(INSIGHT_DISCLAIMER);
@@ -120,8 +116,8 @@ describe('the Export screen', () => {
   test('labels an exported insight that is based on an earlier count', async () => {
     const files = await openExportWithInsight({ countsHash: 'earlier' });
 
-    await press('switch', /Include AI insight/);
-    await press('button', 'Share PDF');
+    await pressControl('switch', /Include AI insight/);
+    await pressControl('button', 'Share PDF');
 
     expect(getSharedText(files)).toContain('Based on an earlier count of this case.');
   });
@@ -129,7 +125,7 @@ describe('the Export screen', () => {
   test('copies the report as text', async () => {
     await openExport();
 
-    await press('button', 'Copy as text');
+    await pressControl('button', 'Copy as text');
 
     expect(setStringAsync.mock.lastCall[0]).toContain('Band: 11.0% (count 22, 95% CI 7.0-16.2)');
     expect(screen.getByText('Report copied as text')).toBeOnTheScreen();
@@ -139,7 +135,7 @@ describe('the Export screen', () => {
     await openExport();
     setStringAsync.mockResolvedValueOnce(false);
 
-    await press('button', 'Copy as text');
+    await pressControl('button', 'Copy as text');
 
     expect(screen.getByText('The report could not be copied')).toBeOnTheScreen();
   });
@@ -148,7 +144,7 @@ describe('the Export screen', () => {
     const files = await openExport();
     deferNextCall(files.printPdf);
 
-    await press('button', 'Share PDF');
+    await pressControl('button', 'Share PDF');
 
     expect(screen.getByRole('button', { name: 'Preparing…' })).toBeDisabled();
     expect(screen.getByRole('button', { name: 'Open' })).toBeDisabled();
@@ -157,7 +153,7 @@ describe('the Export screen', () => {
   test('shares nothing after the user has left', async () => {
     const files = await openExport();
     const finishPrinting = deferNextCall(files.printPdf);
-    await press('button', 'Share PDF');
+    await pressControl('button', 'Share PDF');
 
     act(() => router.replace('/'));
     await finishPrinting();
@@ -169,7 +165,7 @@ describe('the Export screen', () => {
     const files = await openExport();
     files.printPdf.mockRejectedValueOnce(new Error('No space left on device'));
 
-    await press('button', 'Share PDF');
+    await pressControl('button', 'Share PDF');
 
     expect(screen.getByText(/The PDF could not be created/)).toBeOnTheScreen();
   });
@@ -177,9 +173,9 @@ describe('the Export screen', () => {
   test('clears a failure when the retry succeeds', async () => {
     const files = await openExport();
     files.shareFile.mockRejectedValueOnce(new Error('No activity'));
-    await press('button', 'Share PDF');
+    await pressControl('button', 'Share PDF');
 
-    await press('button', 'Share PDF');
+    await pressControl('button', 'Share PDF');
 
     expect(files.shareFile).toHaveBeenCalledTimes(2);
     expect(screen.queryByText(/could not be shared/)).toBeNull();
@@ -189,8 +185,8 @@ describe('the Export screen', () => {
     const files = await openExport();
     files.openFile.mockResolvedValueOnce('noViewer');
 
-    await press('radio', 'CSV table');
-    await press('button', 'Open');
+    await pressControl('radio', 'CSV table');
+    await pressControl('button', 'Open');
 
     expect(screen.getByText(/No app on this device opens CSV files\. Share/)).toBeOnTheScreen();
   });
@@ -203,8 +199,8 @@ describe('the Case List export', () => {
       url: '/cases',
     });
     const finishWriting = deferNextCall(files.appendCsv);
-    await press('button', 'Export');
-    await press('button', 'Export 2 cases as CSV');
+    await pressControl('button', 'Export');
+    await pressControl('button', 'Export 2 cases as CSV');
     return { files, finishWriting };
   }
 
@@ -225,7 +221,7 @@ describe('the Case List export', () => {
   test('shares nothing after Cancel', async () => {
     const { files, finishWriting } = await startCaseListExport();
 
-    await press('button', 'Cancel');
+    await pressControl('button', 'Cancel');
     await finishWriting();
 
     expect(files.shareFile).not.toHaveBeenCalled();

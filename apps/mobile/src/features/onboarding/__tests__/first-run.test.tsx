@@ -1,5 +1,6 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
-import { advanceTime, renderApp, restartApp } from '@test/app/render-app';
+import { screen } from 'expo-router/testing-library';
+import { pressControl } from '@test/app/press-control';
+import { renderApp, restartApp } from '@test/app/render-app';
 
 const FRESH_INSTALL = { settings: { disclaimerAcceptedAt: null } };
 
@@ -11,9 +12,8 @@ test('the app cannot be entered before the disclaimer is accepted', async () => 
 
 test('an accepted disclaimer is not shown after a restart', async () => {
   const services = await renderApp(FRESH_INSTALL);
-  fireEvent.press(screen.getByRole('checkbox', { name: 'I understand and agree' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Continue offline' }));
-  await advanceTime();
+  await pressControl('checkbox', 'I understand and agree');
+  await pressControl('button', 'Continue offline');
 
   await restartApp(services);
 

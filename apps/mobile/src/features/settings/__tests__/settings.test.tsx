@@ -1,17 +1,9 @@
 import { DEFAULT_KEY_MAP, assignKey } from '@cytally/domain';
-import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { openCounter, tapTile } from '@test/app/counter';
 import { pressKey } from '@test/app/keyboard';
+import { pressControl } from '@test/app/press-control';
 import { advanceTime, renderApp, restartApp } from '@test/app/render-app';
-
-async function pressControl(role: string, name: string | RegExp, container = screen) {
-  fireEvent.press(container.getByRole(role, { name }));
-  await advanceTime(500);
-}
-
-function getSegments(label: string) {
-  return within(screen.getByLabelText(label));
-}
 
 async function openLymphocyteKeyPicker() {
   const services = await renderApp({ url: '/settings/keys' });
@@ -31,7 +23,7 @@ test('the theme survives a restart', async () => {
 test('choosing a haptic strength plays a sample of it', async () => {
   const { haptics } = await renderApp({ url: '/settings' });
 
-  await pressControl('radio', 'Strong', getSegments('Haptic strength'));
+  await pressControl('radio', 'Strong');
 
   expect(haptics.playPattern.mock.calls).toEqual([['counted', 'strong']]);
 });
