@@ -7,12 +7,12 @@ import type { SpokenForms, Vocabulary } from './vocabularies/vocabulary';
 export type AliasMeaning =
   /** It counts if exactly one of `cellCodes` is on the panel. */
   | { type: 'cells'; cellCodes: readonly CellCode[] }
-  /** It is only the start of the name of each of `cellCodes`, so it never counts. */
-  | { type: 'fragment'; cellCodes: readonly CellCode[] }
+  /** It never counts, because it may mean one of `cellCodes` or something else. */
+  | { type: 'ambiguous'; cellCodes: readonly CellCode[] }
   | { type: 'undo' | 'stop' | 'excluded' };
 
 /** A key is an alias's normalized words without spaces, because recognizers split long words. */
-export interface AliasIndex {
+interface AliasIndex {
   meanings: Map<string, AliasMeaning>;
   /** Keys that a further word can turn into a longer alias. */
   extendableKeys: Set<string>;
@@ -21,7 +21,7 @@ export interface AliasIndex {
 
 /** "Pro" begins the same two names in every supported language. */
 const PRO_MEANING: AliasMeaning = {
-  type: 'fragment',
+  type: 'ambiguous',
   cellCodes: ['promyelocyte', 'proerythroblast'],
 };
 
@@ -61,6 +61,9 @@ function listAliases(vocabulary: Vocabulary): { words: string[]; meaning: AliasM
     ),
     ...vocabulary.bloodShortForms.flatMap(({ aliases, cellCodes }) =>
       listInflected(aliases, { type: 'cells', cellCodes }),
+    ),
+    ...vocabulary.immatureForms.flatMap(({ aliases, matureCellCode }) =>
+      listInflected(aliases, { type: 'ambiguous', cellCodes: [matureCellCode] }),
     ),
     ...listInflected(vocabulary.excludedPhrases, { type: 'excluded' }),
     ...listExact(['pro'], PRO_MEANING),

@@ -41,9 +41,10 @@ function resolveMeaning(words: string[], meaning: AliasMeaning | null, panel: Pa
 
   const candidates = meaning.cellCodes.filter((cellCode) => isCellOnPanel(cellCode, panel));
   const [cellCode] = candidates;
-  const isFragment = meaning.type === 'fragment';
-  if (!cellCode) return { ...rejectWords(words, 'not_on_panel'), blocksNextCell: isFragment };
-  if (candidates.length === 1 && !isFragment) return { words, command: { type: 'cell', cellCode } };
+  const isAmbiguous = meaning.type === 'ambiguous';
+  if (!cellCode) return { ...rejectWords(words, 'not_on_panel'), blocksNextCell: isAmbiguous };
+  if (candidates.length === 1 && !isAmbiguous)
+    return { words, command: { type: 'cell', cellCode } };
   return { ...rejectWords(words, 'ambiguous'), candidates, blocksNextCell: true };
 }
 

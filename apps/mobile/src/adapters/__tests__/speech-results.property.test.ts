@@ -1,4 +1,4 @@
-import { getVocabulary, PANEL_CELLS, VOICE_LOCALES } from '@cytally/domain';
+import { getVocabulary, PANEL_CELLS, VOICE_LOCALES, type CellCode } from '@cytally/domain';
 import fc from 'fast-check';
 import { emitFinal, emitInterim, startNativeVoice } from '@test/app/native-voice';
 
@@ -9,6 +9,17 @@ jest.mock('expo-speech-recognition', () => ({
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-US' }] }));
 jest.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
 jest.useFakeTimers();
+
+const GRANULE_NAME_CELLS = ['eosinophil', 'basophil', 'basophilic_normoblast'];
+const STAGE_NAME_CELLS = ['promyelocyte', 'myelocyte', 'metamyelocyte', 'band'];
+
+/** Two names that can read as one, such as "basophilic myelocyte", need a pause between them. */
+function getMinPauseMs(cellCode: CellCode, nextCellCode?: CellCode): number {
+  const isCompound = [GRANULE_NAME_CELLS, STAGE_NAME_CELLS].every((cellCodes) =>
+    cellCodes.some((code) => code === cellCode || code === nextCellCode),
+  );
+  return isCompound ? 1000 : 0;
+}
 
 test.each(VOICE_LOCALES)('%s: 500 cells are exact, however they are cut into results', (locale) => {
   const { cells } = getVocabulary(locale);
@@ -30,7 +41,7 @@ test.each(VOICE_LOCALES)('%s: 500 cells are exact, however they are cut into res
         allowsNetworkSpeech: true,
       });
       let words: string[] = [];
-      for (const { cellCode, deliveries, pauseMs } of run) {
+      for (const [cellIndex, { cellCode, deliveries, pauseMs }] of run.entries()) {
         cells[cellCode].names[0].split(' ').forEach((word, index) => {
           const { result, gapMs } = deliveries[index];
           words.push(word);
@@ -39,7 +50,8 @@ test.each(VOICE_LOCALES)('%s: 500 cells are exact, however they are cut into res
           if (result === 'final') emitFinal(words.join(' '), gapMs);
           if (result === 'final') words = [];
         });
-        if (pauseMs > 0) emitInterim(words.join(' '), pauseMs);
+        const silenceMs = Math.max(pauseMs, getMinPauseMs(cellCode, run[cellIndex + 1]?.cellCode));
+        if (silenceMs > 0) emitInterim(words.join(' '), silenceMs);
       }
       emitFinal(words.join(' '), 1000);
 

@@ -62,6 +62,19 @@ describe('commit timing', () => {
   });
 
   test.each([
+    [800, [], ['rejected']],
+    [1000, ['basophilic_normoblast', 'myelocyte'], []],
+  ])('"myelocyte" %d ms after "basophilic" counts %j', async (pauseMs, cellCodes, intents) => {
+    const { inputs, feedbackIntents } = await startNativeVoice('marrow');
+
+    emitInterim('basophilic', pauseMs);
+    emitInterim('basophilic myelocyte', 1000);
+
+    expect(inputs).toEqual(cellCodes);
+    expect(feedbackIntents).toEqual(intents);
+  });
+
+  test.each([
     [800, []],
     [1000, [SEG]],
   ])('a cell name %d ms after an unmatched word counts %j', async (pauseMs, expectedInputs) => {

@@ -79,13 +79,33 @@ test('"Basophilic stippling" counts nothing', () => {
 });
 
 test.each([
+  ['basophilic myelocyte', 'en'],
+  ['basophilic meta myelocyte', 'en'],
+  ['basophilic band', 'en'],
   ['eosinophilic myelocyte', 'en'],
+  ['eosinophil promyelocytes', 'en'],
+  ['eo myelo', 'en'],
+  ['mielocito basófilo', 'es'],
   ['mielocito eosinófilo', 'es'],
-  ['métamyélocyte éosinophile', 'fr'],
+  ['myélocyte basophile', 'fr'],
+  ['métamyélocytes éosinophiles', 'fr'],
+  ['basophile Myelozyten', 'de'],
   ['eosinophiler Myelozyt', 'de'],
-  ['mielócito eosinófilo', 'pt'],
-])('the immature eosinophil "%s" in %s is rejected, not counted as two cells', (name, locale) => {
-  expect(parseEffects(name, 'marrow', locale)).toEqual(['unrecognized']);
+  ['mielócito basofílico', 'pt'],
+  ['mielócito eosinofílico', 'pt'],
+])('"%s" in %s is one immature cell or two cells, so it counts nothing', (name, locale) => {
+  expect(parseEffects(name, 'marrow', locale)).toEqual(['ambiguous']);
+});
+
+test.each([
+  ['atypical monocyte', 'en'],
+  ['reactive plasma cells', 'en'],
+  ['blasto atípico', 'es'],
+  ['monocyte réactionnel', 'fr'],
+  ['atypischer Promyelozyt', 'de'],
+  ['plasmócito atípico', 'pt'],
+])('"%s" in %s counts no reactive lymphocyte', (name, locale) => {
+  expect(parseEffects(name, 'ext12', locale)).toEqual(['unrecognized']);
 });
 
 test.each(['and', 'second', 'live', 'bandage', 'segment', 'monotone', 'blaster', 'constructor'])(

@@ -3,6 +3,20 @@ import { appendPluralS, combinePhrases, type Vocabulary } from './vocabulary';
 const NORMOBLAST = ['normoblast', 'normal blast', 'erythroblast', 'normo'];
 const LYMPHOCYTE = ['lymph', 'lymphocyte', 'lympho', 'limp', 'lympho site'];
 const MYELOCYTE = ['myelocyte', 'myelo', 'milo', 'myelo site', 'milo site'];
+const PROMYELOCYTE = combinePhrases(['pro'], MYELOCYTE);
+const METAMYELOCYTE = ['meta', ...combinePhrases(['meta'], MYELOCYTE)];
+const IMMATURE_STAGES = [...PROMYELOCYTE, ...MYELOCYTE, ...METAMYELOCYTE];
+/** After "atypical" or "reactive", these name one cell, and it is no reactive lymphocyte. */
+const CELLS_DESCRIBED_AS_ATYPICAL = [
+  'blast',
+  'promyelocyte',
+  'neutrophil',
+  'monocyte',
+  'mono',
+  'plasma cell',
+  'plasma',
+  'megakaryocyte',
+];
 const POLYCHROMATIC = ['polychromatic', 'polychrome', 'polychromatophilic'];
 const ORTHOCHROMATIC = ['ortho', 'orthochromatic', 'orthochromic'];
 
@@ -16,15 +30,9 @@ export const ENGLISH_VOCABULARY: Vocabulary = {
         ...combinePhrases(['myelo', 'milo', 'lympho', 'mono', 'mano'], ['blast']),
       ],
     },
-    promyelocyte: {
-      names: ['promyelo', 'promyelocyte'],
-      variants: combinePhrases(['pro'], MYELOCYTE),
-    },
+    promyelocyte: { names: ['promyelo', 'promyelocyte'], variants: PROMYELOCYTE },
     myelocyte: { names: ['myelocyte', 'myelo'], variants: MYELOCYTE },
-    metamyelocyte: {
-      names: ['metamyelo', 'meta', 'metamyelocyte'],
-      variants: combinePhrases(['meta'], MYELOCYTE),
-    },
+    metamyelocyte: { names: ['metamyelo', 'meta', 'metamyelocyte'], variants: METAMYELOCYTE },
     band: {
       names: ['band', 'stab'],
       variants: [
@@ -83,7 +91,24 @@ export const ENGLISH_VOCABULARY: Vocabulary = {
     { aliases: ['poly', 'polly'], cellCodes: ['segmented_neutrophil', 'polychromatic_normoblast'] },
     { aliases: ['baso', 'basso'], cellCodes: ['basophil', 'basophilic_normoblast'] },
   ],
+  immatureForms: [
+    {
+      aliases: combinePhrases(
+        ['eosinophilic', 'eosinophil', 'eosino', 'eos', 'eo'],
+        IMMATURE_STAGES,
+      ),
+      matureCellCode: 'eosinophil',
+    },
+    {
+      aliases: [
+        'basophilic band',
+        ...combinePhrases(['basophilic', 'basophil', 'baso', 'basso'], IMMATURE_STAGES),
+      ],
+      matureCellCode: 'basophil',
+    },
+  ],
   excludedPhrases: [
+    ...combinePhrases(['reactive', 'atypical', 'a typical'], CELLS_DESCRIBED_AS_ATYPICAL),
     ...combinePhrases(['basophilic'], ['stippling', 'granule', 'cytoplasm']),
     ...combinePhrases(['polychromatic'], ['red', 'red cell', 'erythrocyte']),
     'plasma blast',

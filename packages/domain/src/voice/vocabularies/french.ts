@@ -2,6 +2,15 @@ import { appendPluralS, combinePhrases, type Vocabulary } from './vocabulary';
 
 const GRANULOCYTE = ['polynucléaire', 'poly', 'granulocyte'];
 const ERYTHROBLAST = ['érythroblaste', 'érythro', 'normoblaste'];
+const IMMATURE_STAGES = [
+  'promyélocyte',
+  'promyélo',
+  'myélocyte',
+  'myélo',
+  'métamyélocyte',
+  'métamyélo',
+  'méta',
+];
 
 /** Model-labelled; no native speaker has checked it. */
 export const FRENCH_VOCABULARY: Vocabulary = {
@@ -72,12 +81,17 @@ export const FRENCH_VOCABULARY: Vocabulary = {
     { aliases: ['poly'], cellCodes: ['segmented_neutrophil', 'polychromatic_normoblast'] },
     { aliases: ['baso'], cellCodes: ['basophil', 'basophilic_normoblast'] },
   ],
+  immatureForms: [
+    {
+      aliases: combinePhrases(IMMATURE_STAGES, ['éosinophile', 'éosino', 'éo']),
+      matureCellCode: 'eosinophil',
+    },
+    { aliases: combinePhrases(IMMATURE_STAGES, ['basophile', 'baso']), matureCellCode: 'basophil' },
+  ],
   excludedPhrases: [
     'ponctuation basophile',
-    ...combinePhrases(
-      ['promyélocyte', 'myélocyte', 'métamyélocyte'],
-      ['neutrophile', 'éosinophile'],
-    ),
+    ...combinePhrases(IMMATURE_STAGES, ['neutrophile']),
+    ...combinePhrases(['blaste', 'monocyte', 'plasmocyte'], ['réactionnel', 'hyperbasophile']),
   ],
   inflectWord: appendPluralS,
   hasAgreement: true,

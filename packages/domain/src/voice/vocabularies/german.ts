@@ -2,6 +2,15 @@ import { combinePhrases, type Vocabulary } from './vocabulary';
 
 const ERYTHROBLAST = ['Erythroblast', 'Normoblast', 'Normo'];
 const NEUTROPHIL = ['Neutrophile', 'Granulozyt', 'neutrophile Granulozyt'];
+const IMMATURE_STAGES = [
+  'Promyelozyt',
+  'Promyelo',
+  'Myelozyt',
+  'Myelo',
+  'Metamyelozyt',
+  'Metamyelo',
+  'Meta',
+];
 
 /** An adjective that is listed with the ending -e also matches its -er and -en forms. */
 function inflectGermanWord(word: string): string[] {
@@ -71,12 +80,20 @@ export const GERMAN_VOCABULARY: Vocabulary = {
   undo: { names: ['zurück'], variants: ['rückgängig', 'undo'] },
   stop: { names: ['stopp'], variants: ['stop'] },
   bloodShortForms: [{ aliases: ['Baso'], cellCodes: ['basophil', 'basophilic_normoblast'] }],
+  immatureForms: [
+    {
+      aliases: combinePhrases(['eosinophile', 'Eo'], IMMATURE_STAGES),
+      matureCellCode: 'eosinophil',
+    },
+    { aliases: combinePhrases(['basophile', 'Baso'], IMMATURE_STAGES), matureCellCode: 'basophil' },
+  ],
   excludedPhrases: [
     'basophile Tüpfelung',
     'Plasma Blast',
+    ...combinePhrases(['neutrophile'], IMMATURE_STAGES),
     ...combinePhrases(
-      ['neutrophiler', 'eosinophiler', 'basophiler'],
-      ['Promyelozyt', 'Myelozyt', 'Metamyelozyt'],
+      ['reaktive', 'atypische'],
+      ['Blast', 'Promyelozyt', 'Monozyt', 'Plasmazelle', 'Megakaryozyt'],
     ),
   ],
   inflectWord: inflectGermanWord,

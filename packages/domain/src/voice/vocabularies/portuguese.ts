@@ -1,6 +1,15 @@
 import { appendPluralS, combinePhrases, type Vocabulary } from './vocabulary';
 
 const ERYTHROBLAST = ['eritroblasto', 'normoblasto'];
+const IMMATURE_STAGES = [
+  'promielócito',
+  'promielo',
+  'mielócito',
+  'mielo',
+  'metamielócito',
+  'metamielo',
+  'meta',
+];
 
 /** Model-labelled; no native speaker has checked it. */
 export const PORTUGUESE_VOCABULARY: Vocabulary = {
@@ -50,9 +59,23 @@ export const PORTUGUESE_VOCABULARY: Vocabulary = {
   undo: { names: ['desfazer'], variants: ['undo'] },
   stop: { names: ['parar'], variants: ['stop'] },
   bloodShortForms: [{ aliases: ['baso'], cellCodes: ['basophil', 'basophilic_normoblast'] }],
+  immatureForms: [
+    {
+      aliases: combinePhrases(IMMATURE_STAGES, ['eosinófilo', 'eosinofílico', 'eosino', 'eo']),
+      matureCellCode: 'eosinophil',
+    },
+    {
+      aliases: combinePhrases(IMMATURE_STAGES, ['basófilo', 'basofílico', 'baso']),
+      matureCellCode: 'basophil',
+    },
+  ],
   excludedPhrases: [
     'pontilhado basófilo',
-    ...combinePhrases(['promielócito', 'mielócito', 'metamielócito'], ['neutrófilo', 'eosinófilo']),
+    ...combinePhrases(IMMATURE_STAGES, ['neutrófilo', 'neutrofílico']),
+    ...combinePhrases(
+      ['blasto', 'promielócito', 'monócito', 'plasmócito', 'megacariócito'],
+      ['reativo', 'atípico'],
+    ),
   ],
   inflectWord: appendPluralS,
   hasAgreement: true,

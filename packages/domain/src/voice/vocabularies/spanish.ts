@@ -3,6 +3,15 @@ import { appendPluralS, combinePhrases, type Vocabulary } from './vocabulary';
 const ERYTHROBLAST = ['eritroblasto', 'normoblasto'];
 const POLYCHROMATIC = ['policromático', 'policromatófilo'];
 const ORTHOCHROMATIC = ['ortocromático', 'acidófilo'];
+const IMMATURE_STAGES = [
+  'promielocito',
+  'promielo',
+  'mielocito',
+  'mielo',
+  'metamielocito',
+  'metamielo',
+  'meta',
+];
 
 /** Model-labelled; no native speaker has checked it. */
 export const SPANISH_VOCABULARY: Vocabulary = {
@@ -52,9 +61,23 @@ export const SPANISH_VOCABULARY: Vocabulary = {
   undo: { names: ['deshacer'], variants: ['undo'] },
   stop: { names: ['parar'], variants: ['stop'] },
   bloodShortForms: [{ aliases: ['baso'], cellCodes: ['basophil', 'basophilic_normoblast'] }],
+  immatureForms: [
+    {
+      aliases: combinePhrases(IMMATURE_STAGES, ['eosinófilo', 'eosinofílico', 'eosino', 'eo']),
+      matureCellCode: 'eosinophil',
+    },
+    {
+      aliases: combinePhrases(IMMATURE_STAGES, ['basófilo', 'basofílico', 'baso']),
+      matureCellCode: 'basophil',
+    },
+  ],
   excludedPhrases: [
     'punteado basófilo',
-    ...combinePhrases(['promielocito', 'mielocito', 'metamielocito'], ['neutrófilo', 'eosinófilo']),
+    ...combinePhrases(IMMATURE_STAGES, ['neutrófilo', 'neutrofílico']),
+    ...combinePhrases(
+      ['blasto', 'promielocito', 'monocito', 'plasmocito', 'célula plasmática', 'megacariocito'],
+      ['reactivo', 'atípico', 'atípica'],
+    ),
   ],
   inflectWord: appendPluralS,
   hasAgreement: true,

@@ -19,6 +19,11 @@ export interface Vocabulary {
   stop: SpokenForms;
   /** Short forms that count the first cell in blood, and are ambiguous in marrow. */
   bloodShortForms: { aliases: string[]; cellCodes: [CellCode, CellCode] }[];
+  /**
+   * Names such as "basophilic myelocyte", which are one immature cell or a run of two cells. They
+   * count nothing, and the banner suggests the mature cell, with which the immature one is counted.
+   */
+  immatureForms: { aliases: string[]; matureCellCode: CellCode }[];
   /** Phrases that contain a cell name but are not a cell with a tile. */
   excludedPhrases: string[];
   /** Returns the other forms of a normalized word, such as its plural. */
