@@ -20,10 +20,12 @@ interface NativeKey {
 }
 
 const NAMED_KEYS: Record<string, NativeKey> = {
+  ArrowUp: { ios: 82, android: 19, character: '' },
   Backspace: { ios: 42, android: 67, character: '\b' },
   Enter: { ios: 40, android: 66, character: '\n' },
   NumpadEnter: { ios: 88, android: 160, character: '\n' },
   Space: { ios: 44, android: 62, character: ' ' },
+  Tab: { ios: 43, android: 61, character: '\t' },
 };
 
 function getNativeKey(keyName: string): NativeKey {

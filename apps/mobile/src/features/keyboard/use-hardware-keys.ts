@@ -19,12 +19,22 @@ const KEYPAD_CODES = Platform.select<Record<string, string>>({
   },
 });
 
+const FOCUS_NAVIGATION_CODES = ['Tab', 'ArrowUp', 'ArrowDown', 'ArrowLeft', 'ArrowRight'];
+
 /** Every hook instance shares one native listener view, so one instance's stop affects them all. */
 const activeRestartCallbacks = new Set<() => void>();
 
 /** Gives the input focus back to the native listener view. */
 export function restartHardwareKeys() {
   activeRestartCallbacks.forEach((restartListening) => restartListening());
+}
+
+/**
+ * Android moves the focus off the listener view on these keys, after which no key would count.
+ * Tab is next to the default keys. With Shift, the move is deliberate and reaches the buttons.
+ */
+function isAccidentalFocusMove(event: KeyEvent): boolean {
+  return FOCUS_NAVIGATION_CODES.includes(event.key) && !event.shiftKey;
 }
 
 function readKeyName(event: KeyEvent): string | null {
@@ -44,7 +54,9 @@ export function useHardwareKeys(onKey: (keyName: string) => void, isEnabled = tr
   });
 
   const handleKeyEvent = useCallback((event: KeyEvent) => {
-    const keyName = isActiveRef.current ? readKeyName(event) : null;
+    if (!isActiveRef.current) return;
+    if (isAccidentalFocusMove(event)) restartHardwareKeys();
+    const keyName = readKeyName(event);
     if (keyName) onKeyRef.current(keyName);
   }, []);
   const { startListening, stopListening } = useKeyEventListener(handleKeyEvent, LISTENER_OPTIONS);

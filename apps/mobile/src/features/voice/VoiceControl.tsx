@@ -10,7 +10,7 @@ import { createThemedStyles, radii, spacing } from '@/theme';
 import { useVoiceSession } from './use-voice-session';
 import { getVoiceBanner, type VoiceBanner } from './voice-banner';
 import type { VoiceTarget } from './voice-session';
-import { isVoiceOn } from './voice-state';
+import { isDenied, isVoiceOn, type DeniedStatus } from './voice-state';
 import { VoicePromptSheet } from './VoicePromptSheet';
 
 interface VoiceControlProps {
@@ -18,8 +18,11 @@ interface VoiceControlProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const DENIED_MESSAGE =
-  'Voice needs the microphone. Allow it in Settings. Tiles and keys still count.';
+const DENIED_MESSAGES: Record<DeniedStatus, string> = {
+  denied: 'Voice needs the microphone. Allow it in Settings. Tiles and keys still count.',
+  recognition_denied:
+    'Voice needs Speech Recognition. Allow it in Settings. Tiles and keys still count.',
+};
 
 const MAX_LARGE_TITLE_LENGTH = 13;
 
@@ -53,13 +56,13 @@ function BannerText({ title, detail, tone }: VoiceBanner) {
 }
 
 /** The explanation is a toast and not a sheet, so that counting goes on without a dismissal. */
-function DeniedControl({ banner, style }: { banner: VoiceBanner; style: StyleProp<ViewStyle> }) {
+function DeniedControl({ status, banner }: { status: DeniedStatus; banner: VoiceBanner }) {
   const styles = useThemedStyles();
   const { speech } = useServices();
   const showToast = useToast();
-  useEffect(() => showToast(DENIED_MESSAGE, 'warning'), [showToast]);
+  useEffect(() => showToast(DENIED_MESSAGES[status], 'warning'), [showToast, status]);
   return (
-    <View style={[styles.control, styles.neutral, styles.denied, style]}>
+    <View style={[styles.control, styles.neutral, styles.denied, styles.fill]}>
       <IconButton role="switch" aria-checked={false} icon={MicOff} label="Voice" disabled />
       <Touchable
         role="link"
@@ -84,8 +87,8 @@ export function VoiceControl({ target, style }: VoiceControlProps) {
 
   return (
     <View style={style}>
-      {state.status === 'denied' ? (
-        <DeniedControl banner={banner} style={styles.fill} />
+      {isDenied(state.status) ? (
+        <DeniedControl status={state.status} banner={banner} />
       ) : (
         <Touchable
           testID="voice-toggle"

@@ -9,14 +9,15 @@ export interface VoiceBanner {
 
 // prettier-ignore
 const STATUS_BANNERS: Record<VoiceStatus, VoiceBanner> = {
-  off:              { tone: 'neutral', title: 'Voice off' },
-  starting:         { tone: 'accent',  title: 'Starting…' },
-  listening:        { tone: 'accent',  title: 'Listening' },
-  denied:           { tone: 'neutral', title: 'No mic access', detail: 'Open Settings' },
-  interrupted:      { tone: 'warning', title: 'Interrupted',   detail: 'Tap to resume' },
-  language_missing: { tone: 'warning', title: 'Voice off',     detail: 'Language missing' },
-  offline:          { tone: 'warning', title: 'Voice off',     detail: 'No connection' },
-  unavailable:      { tone: 'warning', title: 'Voice off',     detail: 'Not available' },
+  off:                { tone: 'neutral', title: 'Voice off' },
+  starting:           { tone: 'accent',  title: 'Starting…' },
+  listening:          { tone: 'accent',  title: 'Listening' },
+  denied:             { tone: 'neutral', title: 'No mic access', detail: 'Open Settings' },
+  recognition_denied: { tone: 'neutral', title: 'Not allowed',   detail: 'Open Settings' },
+  interrupted:        { tone: 'warning', title: 'Interrupted',   detail: 'Tap to resume' },
+  language_missing:   { tone: 'warning', title: 'Voice off',     detail: 'Language missing' },
+  offline:            { tone: 'warning', title: 'Voice off',     detail: 'No connection' },
+  unavailable:        { tone: 'warning', title: 'Voice off',     detail: 'Not available' },
 };
 
 function quoteText(text: string): string {

@@ -1,12 +1,15 @@
 import type { CellCode, Panel, VoicePhrase, VoiceRevision } from '@cytally/domain';
 import { createStore } from 'zustand';
-import type { Recognizer, SpeechFailure, SpeechService } from '@/services/speech-service';
+import type { Recognizer, SpeechService } from '@/services/speech-service';
 import type { GiveFeedback } from '@/stores/feedback';
 import type { SettingsStore } from '@/stores/settings-store';
 import { createTranscriptCommitter } from './transcript-committer';
+import { getDeniedStatus, isDenialResolved } from './voice-permission';
 import {
+  isDenied,
   isVoiceOn,
   type HeardPhrase,
+  type VoiceFailure,
   type VoicePrompt,
   type VoiceState,
   type VoiceStatus,
@@ -95,7 +98,7 @@ export function createVoiceSession(
   }
 
   /** Counts the words that are still pending, then closes the microphone. */
-  function stopVoice(status: 'off' | SpeechFailure = 'off', prompt: VoicePrompt | null = null) {
+  function stopVoice(status: 'off' | VoiceFailure = 'off', prompt: VoicePrompt | null = null) {
     attemptNumber++;
     stopListening?.();
     stopListening = null;
@@ -107,7 +110,7 @@ export function createVoiceSession(
     store.setState({ status, prompt, heard: null });
   }
 
-  function handleFailure(failure: SpeechFailure): void {
+  function handleFailure(failure: VoiceFailure): void {
     // A sheet must not open under the fingers of someone who is counting without looking.
     const wasStarting = store.getState().status === 'starting';
     if (wasStarting) giveFeedback({ intent: 'rejected', source: 'voice' });
@@ -129,6 +132,11 @@ export function createVoiceSession(
     });
   }
 
+  async function reportDenial(recognizer: Recognizer, isCurrentAttempt: () => boolean) {
+    const status = await getDeniedStatus(speech, recognizer);
+    if (isCurrentAttempt()) handleFailure(status);
+  }
+
   async function prepareAndListen(isCurrentAttempt: () => boolean): Promise<void> {
     const { voiceLocale, allowsNetworkSpeech } = settings.getState();
     const support = await speech.getSupport(voiceLocale);
@@ -138,7 +146,7 @@ export function createVoiceSession(
     if (!isCurrentAttempt()) return;
 
     if (support.type === 'unavailable') return handleFailure('unavailable');
-    if (permission === 'denied') return handleFailure('denied');
+    if (permission === 'denied') return reportDenial(recognizer, isCurrentAttempt);
     if (!isOnDevice && !allowsNetworkSpeech) {
       if (support.type === 'language_missing') return handleFailure('language_missing');
       return stopVoice('off', 'network_consent');
@@ -151,7 +159,7 @@ export function createVoiceSession(
     const isGranted = permission === 'granted' || (await speech.requestPermission(recognizer));
     if (!isCurrentAttempt()) return;
     if (isGranted) openMicrophone(recognizer);
-    else handleFailure('denied');
+    else await reportDenial(recognizer, isCurrentAttempt);
   }
 
   function startVoice(options: StartOptions = {}): void {
@@ -193,10 +201,10 @@ export function createVoiceSession(
     },
     /** The user may have granted the permission in the system settings. */
     async handleForeground(): Promise<void> {
-      if (store.getState().status !== 'denied') return;
-      const locale = settings.getState().voiceLocale;
-      const permission = await speech.getPermission({ locale, isOnDevice: true });
-      if (permission === 'granted' && store.getState().status === 'denied') stopVoice();
+      const { status } = store.getState();
+      if (!isDenied(status)) return;
+      const isResolved = await isDenialResolved(speech, status, settings.getState().voiceLocale);
+      if (isResolved && store.getState().status === status) stopVoice();
     },
   };
 }

@@ -1,7 +1,12 @@
 import type { CellCode, VoiceRejectionReason, VoiceRevision } from '@cytally/domain';
 import type { SpeechFailure } from '@/services/speech-service';
 
-export type VoiceStatus = 'off' | 'starting' | 'listening' | SpeechFailure;
+/** `denied` is the microphone. iOS has a second permission, which only network recognition needs. */
+export type DeniedStatus = 'denied' | 'recognition_denied';
+
+export type VoiceFailure = SpeechFailure | DeniedStatus;
+
+export type VoiceStatus = 'off' | 'starting' | 'listening' | VoiceFailure;
 
 /** A sheet that asks or explains something before voice can start. */
 export type VoicePrompt =
@@ -22,4 +27,8 @@ export interface VoiceState {
 
 export function isVoiceOn(status: VoiceStatus): boolean {
   return status === 'starting' || status === 'listening';
+}
+
+export function isDenied(status: VoiceStatus): status is DeniedStatus {
+  return status === 'denied' || status === 'recognition_denied';
 }
