@@ -67,6 +67,7 @@ const config: ExpoConfig = {
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['./plugins/with-storage-limit', { sizeInMegabytes: 200 }],
     './plugins/with-keyboard-config-changes',
+    './plugins/without-focus-highlight',
   ],
 };
 

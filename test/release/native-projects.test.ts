@@ -83,6 +83,17 @@ describe('the Android project', () => {
     );
   });
 
+  test('draws no default focus highlight, which would cover the Counter', async () => {
+    const styles = await AndroidConfig.Styles.readStylesXMLAsync({
+      path: path.join(projectDirectory, 'android/app/src/main/res/values/styles.xml'),
+    });
+    expect(AndroidConfig.Styles.getStylesGroupAsObject(styles, { name: 'AppTheme' })).toMatchObject(
+      {
+        'android:defaultFocusHighlightEnabled': 'false',
+      },
+    );
+  });
+
   test('has a monochrome icon', async () => {
     expect(
       await readProjectFile('android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml'),
