@@ -8,7 +8,7 @@ import type {
 
 /** In localStorage, this key makes the preview imitate a device on which voice cannot just start. */
 export const SPEECH_STATE_KEY = 'cytally-dev-speech';
-export type DevSpeechState = SpeechPermission | SpeechSupport['type'];
+export type DevSpeechState = SpeechPermission | SpeechSupport['type'] | 'recognition_denied';
 
 const FIELD_HEIGHT = 14;
 
@@ -16,9 +16,13 @@ function readState(): string | null {
   return localStorage.getItem(SPEECH_STATE_KEY);
 }
 
-/** "!call" is an interruption, and "mono>myelo" is a word that is revised after it has counted. */
+/**
+ * "!call" is an interruption, "!offline" a lost connection, and "mono>myelo" a word that is revised
+ * after it has counted.
+ */
 function emitTypedText(text: string, listener: SpeechListener) {
   if (text === '!call') return listener.onFailure('interrupted');
+  if (text === '!offline') return listener.onFailure('offline');
   const [transcript = '', revisedTranscript] = text.split('>');
   listener.onResult({ transcript, isFinal: false });
   if (revisedTranscript === undefined) return listener.onResult(END_OF_UTTERANCE);
@@ -54,12 +58,14 @@ function showSpeechField(listener: SpeechListener): HTMLElement {
 export const browserSpeech: SpeechService = {
   async getSupport(locale) {
     const state = readState();
+    if (state === 'recognition_denied') return { type: 'network_only', locale };
     const isLimited =
       state === 'network_only' || state === 'language_missing' || state === 'unavailable';
     return { type: isLimited ? state : 'on_device', locale };
   },
-  async getPermission() {
+  async getPermission({ isOnDevice }) {
     const state = readState();
+    if (state === 'recognition_denied' && !isOnDevice) return 'denied';
     return state === 'undetermined' || state === 'denied' ? state : 'granted';
   },
   async requestPermission() {

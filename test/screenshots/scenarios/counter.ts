@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import { pressKey } from '../../browser/keyboard';
+import { failStorageWrites } from '../../browser/storage';
 import { buildDraft } from '../../fixtures/cases';
 import type { Scenario } from '../scenario';
 
@@ -38,6 +40,7 @@ const MARROW_COUNTS = {
   megakaryocyte: 3,
   myelocyte: 38,
 };
+const EVENT_LIMIT_COUNTS = { segmented_neutrophil: 12_400, lymphocyte: 6200, monocyte: 1400 };
 
 function buildScenario(name: string, draftFields: object, prepare?: Scenario['prepare']): Scenario {
   const draft = buildDraft(draftFields);
@@ -47,6 +50,12 @@ function buildScenario(name: string, draftFields: object, prepare?: Scenario['pr
 async function pauseCount(page: Page) {
   await page.getByRole('button', { name: 'Pause' }).click();
   await page.getByText('Paused').waitFor();
+}
+
+async function countWithoutStorage(page: Page) {
+  await failStorageWrites(page);
+  await page.getByTestId('cell-tile-band').tap();
+  await page.getByRole('alert').last().waitFor();
 }
 
 export const scenarios: Scenario[] = [
@@ -68,13 +77,14 @@ export const scenarios: Scenario[] = [
   buildScenario('target', { panel: 'ext12', target: 134, counts: TWELVE_CELL_COUNTS }, (page) =>
     page.getByTestId('continue-count').click({ trial: true }),
   ),
-  buildScenario('write-failure', { counts: SIX_CELL_COUNTS }, async (page) => {
-    await page.evaluate(() => {
-      IDBObjectStore.prototype.put = () => {
-        throw new DOMException('The device is full', 'QuotaExceededError');
-      };
-    });
-    await page.getByTestId('cell-tile-band').tap();
-    await page.getByRole('alert').last().waitFor();
+  buildScenario('event-limit', { target: null, counts: EVENT_LIMIT_COUNTS }, async (page) => {
+    await pressKey(page, 'd');
+    await page.getByRole('button', { name: 'Finish this count' }).click({ trial: true });
+  }),
+  buildScenario('write-failure', { counts: SIX_CELL_COUNTS }, countWithoutStorage),
+  buildScenario('write-failure-result', { counts: SIX_CELL_COUNTS }, async (page) => {
+    await countWithoutStorage(page);
+    await page.getByTestId('finish-count').click();
+    await page.getByText('free some storage').last().waitFor();
   }),
 ];

@@ -15,6 +15,14 @@ function getCounterOptions(panel: Panel) {
   return { device: { drafts: [draft] }, url: `/count/${draft.id}` };
 }
 
+async function showBanner(page: Page, transcript: string, expectedText: string) {
+  await toggleVoice(page);
+  await sayWords(page, transcript);
+  await page.getByText(expectedText).waitFor();
+  // The dev field is not part of the product.
+  await page.getByLabel('Heard speech').evaluateAll((fields) => fields[0]?.remove());
+}
+
 function createHeardScenario(
   name: string,
   panel: Panel,
@@ -25,13 +33,7 @@ function createHeardScenario(
     name,
     ...getCounterOptions(panel),
     userTexts: [`“${transcript}`],
-    async prepare(page) {
-      await toggleVoice(page);
-      await sayWords(page, transcript);
-      await page.getByText(expectedText).waitFor();
-      // The dev field is not part of the product.
-      await page.getByLabel('Heard speech').evaluateAll((fields) => fields[0]?.remove());
-    },
+    prepare: (page) => showBanner(page, transcript, expectedText),
   };
 }
 
@@ -60,10 +62,30 @@ export const scenarios: Scenario[] = [
   ),
   createHeardScenario('not-on-panel', 'std6', 'blast', 'not on this panel'),
   createHeardScenario('ambiguous', 'marrow', 'poly', 'Say “seg”'),
+  createHeardScenario('immature-form', 'marrow', 'basophilic myelocyte', 'say “basophil”'),
+  {
+    name: 'not-counted',
+    ...getCounterOptions('std6'),
+    async prepare(page) {
+      await page.getByRole('button', { name: 'Pause' }).click();
+      await showBanner(page, 'lymph', 'not counted');
+    },
+  },
   createHeardScenario('revised', 'ext12', 'mono>myelo', 'Check “mono”'),
   createHeardScenario('interrupted', 'std6', '!call', 'Tap to resume'),
+  createHeardScenario('offline', 'std6', '!offline', 'No connection'),
+  {
+    name: 'offline-explanation',
+    ...getCounterOptions('std6'),
+    async prepare(page) {
+      await showBanner(page, '!offline', 'No connection');
+      await toggleVoice(page);
+      await page.getByText('Voice needs a connection').waitFor();
+    },
+  },
   createDeviceScenario('permission', 'undetermined', 'Count by voice'),
   createDeviceScenario('denied', 'denied', 'Voice needs the microphone'),
+  createDeviceScenario('recognition-denied', 'recognition_denied', 'needs Speech Recognition'),
   createDeviceScenario('network-consent', 'network_only', 'Use online recognition?'),
   createDeviceScenario('language-missing', 'language_missing', 'English isn’t installed'),
   createDeviceScenario('unavailable', 'unavailable', 'Voice isn’t available'),
