@@ -13,7 +13,7 @@ interface AccountProviderProps {
 
 export function AccountProvider({ children }: AccountProviderProps) {
   const { backend, files } = useServices();
-  const { account } = useStores();
+  const { account, storage } = useStores();
   const syncEngine = useSyncEngine();
   const clearInsights = useClearInsights();
   const [session] = useState(
@@ -22,6 +22,7 @@ export function AccountProvider({ children }: AccountProviderProps) {
       createAccountSession({
         auth: backend.auth,
         account,
+        storage,
         adoptCases: syncEngine.adoptCases,
         releaseCases: syncEngine.releaseCases,
         clearInsights,

@@ -1,10 +1,13 @@
 import { createStore } from 'zustand';
-import type { AuthService } from '@/services/auth-service';
+import type { AuthService, User } from '@/services/auth-service';
 import type { AccountStore } from '@/stores/account-store';
+import type { RecordStorage } from '@/stores/record-storage';
+import { readKnownUserId, removeKnownAccount, writeKnownAccount } from './known-accounts';
 
 export interface AccountSessionDependencies {
   auth: AuthService;
   account: AccountStore;
+  storage: RecordStorage;
   adoptCases(userId: string, caseIds: readonly string[]): Promise<void>;
   releaseCases(userId: string): Promise<void>;
   clearInsights(userId: string): Promise<void>;
@@ -12,7 +15,7 @@ export interface AccountSessionDependencies {
 }
 
 /** What the user has to be told about the account. */
-export type AccountAlert = 'sessionExpired' | 'accountDeleted';
+export type AccountAlert = 'sessionExpired' | 'accountDeleted' | 'earlierAccountDeleted';
 
 export interface SignInRequest {
   email: string;
@@ -24,21 +27,46 @@ export interface SignInRequest {
 export type AccountSession = ReturnType<typeof createAccountSession>;
 
 /** Keeps the user stored on the device consistent with the Firebase session and the server. */
-export function createAccountSession({ auth, account, ...device }: AccountSessionDependencies) {
+export function createAccountSession({
+  auth,
+  account,
+  storage,
+  ...device
+}: AccountSessionDependencies) {
   const status = createStore<{ alert: AccountAlert | null }>(() => ({ alert: null }));
   /** Undefined until Firebase has restored its session. */
   let sessionUserId: string | null | undefined;
 
   const dismissAlert = () => status.setState({ alert: null });
 
+  function releaseUserData(userId: string): Promise<unknown> {
+    return Promise.all([device.releaseCases(userId), device.clearInsights(userId)]);
+  }
+
+  /**
+   * An address has one account at a time, so a new user ID means that its earlier account was
+   * deleted while signed out here. Only that address's sign-in may make those cases visible.
+   */
+  async function recordAccount(user: User): Promise<void> {
+    const knownUserId = await readKnownUserId(storage, user.email);
+    if (knownUserId !== null && knownUserId !== user.id) {
+      await releaseUserData(knownUserId);
+      if (account.getUserId() === user.id) status.setState({ alert: 'earlierAccountDeleted' });
+    }
+    await writeKnownAccount(storage, user);
+  }
+
+  /** Resolves when the user is stored, so that a confirmed sign-in survives an app kill. */
   async function signIn({ email, code, caseIds }: SignInRequest): Promise<void> {
     const user = await auth.signInWithCode(email, code);
     const previousUserId = account.getUserId();
     if (previousUserId !== null && previousUserId !== user.id) void device.removeExportedFiles();
     dismissAlert();
-    // Both retry a failed write for as long as it takes, and sign-in does not wait for that.
-    void account.setUser(user);
+    const userWrite = account.setUser(user);
+    // These can write thousands of cases, and sign-in does not wait for that.
     void device.adoptCases(user.id, caseIds);
+    void recordAccount(user);
+    await userWrite;
   }
 
   async function signOut(): Promise<void> {
@@ -48,11 +76,12 @@ export function createAccountSession({ auth, account, ...device }: AccountSessio
 
   /** The cases are released first, so an open count stays visible and a crash hides nothing. */
   async function closeDeletedAccount(userId: string): Promise<void> {
-    await Promise.all([device.releaseCases(userId), device.clearInsights(userId)]);
+    await releaseUserData(userId);
     // The first pass can take seconds, in which the user may have started or saved a count.
     await device.releaseCases(userId);
-    if (account.getUserId() !== userId) return;
-    await signOut();
+    const { user } = account.getState();
+    if (user?.id !== userId) return;
+    await Promise.all([signOut(), removeKnownAccount(storage, user.email)]);
     status.setState({ alert: 'accountDeleted' });
   }
 

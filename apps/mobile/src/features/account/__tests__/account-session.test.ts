@@ -23,6 +23,7 @@ async function launchDevice(state: DeviceState = {}) {
   const dependencies = {
     auth: createFakeAuth(),
     account: stores.account,
+    storage: stores.storage,
     adoptCases,
     releaseCases: jest.fn(releaseCases),
     clearInsights: jest.fn(async () => {}),
@@ -33,6 +34,7 @@ async function launchDevice(state: DeviceState = {}) {
   return {
     ...dependencies,
     stores,
+    deviceStorage: storage,
     session,
     getAlert: () => session.status.getState().alert,
     listVisibleCases: () =>
@@ -65,6 +67,19 @@ describe('sign-in and sign-out', () => {
       ['H2', null],
       ['H1', 'first'],
     ]);
+  });
+
+  test('sign-in does not finish before the user is stored', async () => {
+    const device = await launchDevice();
+    jest.spyOn(device.deviceStorage, 'setItem').mockReturnValue(new Promise(() => {}));
+    const onSignedIn = jest.fn();
+
+    void device.session
+      .signIn({ email: USER.email, code: FAKE_SIGN_IN_CODE, caseIds: [] })
+      .then(onSignedIn);
+    await flushPromises();
+
+    expect(onSignedIn).not.toHaveBeenCalled();
   });
 
   test('the next user sees none of the previous user’s cases', async () => {
@@ -161,6 +176,15 @@ describe('deletion', () => {
     expect(device.clearInsights).toHaveBeenCalledWith('first');
   });
 
+  test('removes the address from the device', async () => {
+    const device = await launchDevice();
+    await device.signIn(USER.email);
+
+    await device.session.deleteAccount(USER.id);
+
+    expect(await device.storage.listKeys()).toEqual(['settings']);
+  });
+
   test('keeps a count that was started while the cases were being released', async () => {
     const device = await launchSignedInDevice();
     device.releaseCases.mockImplementationOnce(async () =>
@@ -220,5 +244,42 @@ describe('deletion', () => {
 
     expect(device.account.getUserId()).toBe('second');
     expect(device.listVisibleCases()).toEqual([]);
+  });
+});
+
+describe('a deletion elsewhere, after sign-out here', () => {
+  async function launchSignedOutDevice() {
+    const cases = [buildCaseRecord({ identifier: 'H1' })];
+    const device = await launchDevice({ cases });
+    await device.signIn(USER.email, [cases[0].content.id]);
+    await device.session.signOut();
+    return device;
+  }
+
+  test('releases the cases when the same address signs in to a new account', async () => {
+    const device = await launchSignedOutDevice();
+    device.auth.signInWithCode.mockResolvedValue({ id: 'new-account', email: USER.email });
+
+    await device.signIn(USER.email);
+
+    expect(device.listVisibleCases()).toEqual([['H1', null]]);
+    expect(device.getAlert()).toBe('earlierAccountDeleted');
+  });
+
+  test('keeps the cases hidden when another address signs in', async () => {
+    const device = await launchSignedOutDevice();
+    device.auth.isAccountDeleted.mockResolvedValue(true);
+
+    await device.signIn('second@lab.example');
+
+    expect(device.listVisibleCases()).toEqual([]);
+  });
+
+  test('is not inferred when the address still has its account', async () => {
+    const device = await launchSignedOutDevice();
+
+    await device.signIn(USER.email);
+
+    expect(device.listVisibleCases()).toEqual([['H1', 'first']]);
   });
 });
