@@ -53,6 +53,20 @@ test('two quick presses request one code', async () => {
   expect(device.requestSignIn).toHaveBeenCalledTimes(1);
 });
 
+test.each([
+  [0.5, 1],
+  [1, 2],
+])('a retry %d minutes after a mail failure makes %d requests in total', async (minutes, count) => {
+  const device = await createDevice();
+  device.requestSignIn.mockRejectedValue(new RefusalError('mail_failed'));
+  const flow = await device.requestCode();
+  device.advanceMinutes(minutes);
+
+  await flow.sendCode();
+
+  expect(device.requestSignIn).toHaveBeenCalledTimes(count);
+});
+
 test('a pasted code with a space is submitted', async () => {
   const device = await createDevice();
   const flow = await device.requestCode();

@@ -36,7 +36,10 @@ function getProblemNotice({
       return {
         tone: 'warning',
         title: 'The e-mail couldn’t be sent',
-        message: 'Check the address, and try again in a minute.',
+        message:
+          remainingSeconds > 0
+            ? `Check the address. If it’s right, try again in ${formatDelay(remainingSeconds)}.`
+            : 'Check the address and try again.',
       };
     case 'rate_limited':
       if (remainingSeconds === 0) return null;

@@ -44,6 +44,12 @@ function getProblem(error: unknown): SignInProblem {
   return signInRefusalSchema.safeParse(details).data ?? { reason: 'unreachable' };
 }
 
+function getResendDelayMs(problem: SignInProblem): number {
+  if (problem.reason === 'rate_limited') return problem.retryAfterMs;
+  // The server counts the request against the rate limit before it sends the mail.
+  return problem.reason === 'mail_failed' ? RESEND_INTERVAL_MS : 0;
+}
+
 export function createSignInFlow({ stores, requestSignIn, signIn }: SignInFlowDependencies) {
   const { storage, cases, account, environment } = stores;
   const store = createStore<SignInState>(() => ({
@@ -96,13 +102,15 @@ export function createSignInFlow({ stores, requestSignIn, signIn }: SignInFlowDe
   async function sendCode(): Promise<boolean> {
     const email = validateEmail();
     if (email === null || getState().activity) return false;
+    // The keyboard's send key works while the button is disabled.
+    if (environment.getNow() < getState().sendableAt) return false;
     setState({ activity: 'sending', problem: null });
     try {
       await requestSignIn(email);
     } catch (error) {
       const problem = getProblem(error);
-      const delayMs = problem.reason === 'rate_limited' ? problem.retryAfterMs : 0;
-      setState({ activity: null, problem, sendableAt: environment.getNow() + delayMs });
+      const sendableAt = environment.getNow() + getResendDelayMs(problem);
+      setState({ activity: null, problem, sendableAt });
       return false;
     }
     const requestedAt = environment.getNow();
