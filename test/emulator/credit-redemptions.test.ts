@@ -129,6 +129,7 @@ describe('verifyPurchase', () => {
     [{ state: 'sandbox' }, 'purchase_sandbox'],
     [{ state: 'unavailable' }, 'store_unavailable'],
     [{ accountToken: 'other' }, 'purchase_other_account'],
+    [{ accountToken: 'other', state: 'refunded' }, 'purchase_refunded'],
     [{ productId: 'credits_1000' }, 'purchase_invalid'],
   ])('earns nothing for %j: %s', async (fields, reason) => {
     expect(await getRefusalReason(user.verifyReceipt(user.createReceipt(fields)))).toBe(reason);

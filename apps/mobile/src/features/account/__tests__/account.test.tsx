@@ -4,6 +4,7 @@ import { RefusalError } from '@/services/backend';
 import { advanceTime, renderApp, restartApp } from '@test/app/render-app';
 import { FAKE_SIGN_IN_CODE } from '@test/fakes/fake-auth';
 import { createFakeBackend } from '@test/fakes/fake-backend';
+import { createFakeBilling } from '@test/fakes/fake-credits';
 import { buildCaseRecord, buildDraft } from '@test/fixtures/cases';
 import { formatEmail } from '../format-email';
 
@@ -120,6 +121,16 @@ describe('Sign In', () => {
     expect(getButton('Send code')).toBeDisabled();
   });
 
+  test('says that the e-mail could not be sent', async () => {
+    const { backend } = await renderApp({ url: '/sign-in' });
+    backend.auth.requestSignIn.mockRejectedValue(new RefusalError('mail_failed'));
+
+    await sendCode();
+
+    expect(screen.getByText('The e-mail couldn’t be sent')).toBeOnTheScreen();
+    expect(screen.getByText(/try again in 60 s/)).toBeOnTheScreen();
+  });
+
   test('says that the device is offline', async () => {
     const { network } = await renderApp({ url: '/sign-in' });
 
@@ -232,6 +243,15 @@ describe('Settings', () => {
     await pressButton('Delete account');
 
     expect(screen.getByText(/didn’t confirm the deletion/)).toBeOnTheScreen();
+  });
+
+  test('deletion warns about a purchase that is not credited yet', async () => {
+    const billing = createFakeBilling([{ productId: 'credits_30', receipt: '1', isPending: true }]);
+    await renderApp({ url: '/settings', user: USER, services: { billing } });
+
+    await pressButton('Request account deletion');
+
+    expect(screen.getByText('30 credits not added yet')).toBeOnTheScreen();
   });
 
   test('clearing local data leaves only the records of other users', async () => {

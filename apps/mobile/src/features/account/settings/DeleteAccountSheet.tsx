@@ -1,6 +1,7 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { ConfirmationSheet, Notice, Text, useToast } from '@/components';
+import { UncreditedPurchaseWarning } from '@/features/credits/components/UncreditedPurchaseWarning';
 import { useUser } from '@/stores/store-hooks';
 import { useIsOnline } from '@/stores/use-is-online';
 import { useAccountAlert, useAccountSession } from '../account-context';
@@ -55,6 +56,7 @@ export function DeleteAccountSheet({ isVisible, onClose }: AccountSheetProps) {
     >
       {renderNotice()}
       <Notice tone="warning" message="You lose all your credits, including purchased ones." />
+      {user && <UncreditedPurchaseWarning userId={user.id} />}
       <Text variant="caption" color="neutral">
         Cases on this device stay, visible to anyone who uses it, until you clear local data.
       </Text>

@@ -167,6 +167,16 @@ describe('packs', () => {
     expect(screen.getByText(/could not complete the purchase/)).toBeOnTheScreen();
   });
 
+  test('none can be bought while a paid one is unconfirmed', async () => {
+    const { backend } = await openCredits();
+    backend.credits.verifyPurchase.mockRejectedValue(new Error('functions/internal'));
+
+    await pressButton('Buy 30 credits');
+
+    expect(screen.getByText('30 credits on the way')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Buy 30 credits' })).toBeDisabled();
+  });
+
   test('a double tap orders once', async () => {
     const { billing } = await openCredits();
     billing.orderProduct.mockReturnValue(new Promise(() => {}));

@@ -63,13 +63,18 @@ function PackOffer({ userId, balance, billing, purchaseQueue }: PackOfferProps) 
   });
   const hasNoPrices = productQuery.isError || productQuery.data?.length === 0;
   const showsPurchases = purchaseState.userId === userId && !purchaseMutation.isPending;
+  const purchases = showsPurchases ? purchaseState.purchases : [];
+
+  let disabledReason: string | null = null;
+  if (!isOnline) disabledReason = 'Buying needs a connection.';
+  else if (purchases.some(({ status }) => status === 'unconfirmed'))
+    disabledReason = 'You can buy again once your last purchase is confirmed.';
 
   return (
     <>
-      {showsPurchases &&
-        purchaseState.purchases.map((purchase, index) => (
-          <PurchaseNotice key={index} {...purchase} />
-        ))}
+      {purchases.map((purchase, index) => (
+        <PurchaseNotice key={index} {...purchase} />
+      ))}
       <PackPicker
         products={products}
         isLoading={productQuery.isLoading}
@@ -87,13 +92,11 @@ function PackOffer({ userId, balance, billing, purchaseQueue }: PackOfferProps) 
       )}
       <Button
         label={selectedId ? `Buy ${PACK_SIZES[selectedId]} credits` : 'Buy credits'}
-        disabled={!selectedId || !isOnline}
+        disabled={!selectedId || disabledReason !== null}
         isBusy={purchaseMutation.isPending}
         onPress={purchaseMutation.startOffer}
       />
-      <Footnote>
-        {isOnline ? 'One-time purchase. No subscription.' : 'Buying needs a connection.'}
-      </Footnote>
+      <Footnote>{disabledReason ?? 'One-time purchase. No subscription.'}</Footnote>
     </>
   );
 }

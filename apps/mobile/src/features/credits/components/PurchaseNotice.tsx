@@ -10,11 +10,12 @@ const NOTICE_TEXTS: Record<PurchaseStatus, { state: string; message: string }> =
   },
   unconfirmed: {
     state: 'on the way',
-    message: 'They are added as soon as the server can confirm your purchase. Do not buy again.',
+    message: 'They are added as soon as the server can confirm your purchase.',
   },
   other_account: {
     state: 'bought with another account',
-    message: 'Sign in to that account on this device to receive them.',
+    message:
+      'Sign in to that account on this device to receive them. If it was deleted, ask the store for a refund.',
   },
   invalid: {
     state: 'not confirmed',

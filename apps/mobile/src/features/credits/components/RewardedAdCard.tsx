@@ -23,6 +23,7 @@ interface AdOfferProps extends RewardedAdCardProps {
 }
 
 const TITLE = 'Watch an ad';
+const NO_BREAK_SPACE = '\u00A0';
 
 /** Not a disabled button, whose dimming would make the reason hard to read. */
 function DisabledAdRow({ reason }: { reason: string }) {
@@ -46,6 +47,7 @@ function AdOffer({ userId, balance, ads, rewardQueue }: AdOfferProps) {
     else showToast('The ad was closed early, so no credit was added', 'neutral');
   });
   const adsLeft = Math.max(0, balance.rewardedAdsLeft - unclaimedCount);
+  const expiryDay = formatDay(balance.nextRefillAt).replaceAll(' ', NO_BREAK_SPACE);
   const resetTime = dayjs(balance.rewardedAdsResetAt).format('HH:mm');
 
   let disabledReason: string | null = null;
@@ -62,7 +64,7 @@ function AdOffer({ userId, balance, ads, rewardQueue }: AdOfferProps) {
           <ListRow
             icon={CirclePlay}
             title={TITLE}
-            subtitle={`${adsLeft} of ${DAILY_REWARDED_AD_LIMIT} left today\nCredit expires ${formatDay(balance.nextRefillAt)}`}
+            subtitle={`${adsLeft} of ${DAILY_REWARDED_AD_LIMIT} left today\nCredit expires ${expiryDay}`}
             trailing={<Badge label={`+${formatCreditCount(REWARDED_AD_CREDITS)}`} tone="accent" />}
             hasChevron={false}
             disabled={adMutation.isPending}
