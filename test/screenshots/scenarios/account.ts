@@ -1,5 +1,13 @@
-import type { Page } from '../../browser';
+import { SCHEMA_VERSION } from '@cytally/domain';
+import { openApp, type Page } from '../../browser';
+import {
+  blockCallable,
+  stubCallableRefusal,
+  stubCallableResult,
+} from '../../browser/network-stubs';
+import { createActiveUser, getBackendAdmin } from '../../emulator/support/admin';
 import { buildCaseRecord } from '../../fixtures/cases';
+import { ACCOUNT_TOKEN, buildBalance } from '../../fixtures/credits';
 import type { Scenario } from '../scenario';
 
 const user = { id: 'resident', email: 'hematology.resident@pathology.hospital.example' };
@@ -10,17 +18,13 @@ const cases = [
   buildCaseRecord(),
 ];
 const pendingCase = buildCaseRecord({}, { ownerId: user.id, syncState: 'pending' });
+const PENDING_ORDER = {
+  productId: 'credits_30',
+  accountToken: ACCOUNT_TOKEN,
+  transactionId: 'pending',
+  paidAt: Date.now() + 3_600_000,
+};
 const signedInDevice = { user, cases: [...cases, pendingCase] };
-
-/** Answers a callable, so that each state appears without waiting for a real limit or expiry. */
-function stubFunction(page: Page, name: string, body: object) {
-  const headers = { 'Access-Control-Allow-Origin': '*' };
-  return page.route(`**/us-central1/${name}`, (route) => route.fulfill({ headers, json: body }));
-}
-
-function stubRefusal(page: Page, name: string, details: object) {
-  return stubFunction(page, name, { error: { status: 'PERMISSION_DENIED', details } });
-}
 
 async function pressButton(page: Page, name: string | RegExp, expectedText: string | RegExp) {
   await page.getByRole('button', { name }).last().click();
@@ -32,14 +36,23 @@ async function sendCode(page: Page, expectedText: string) {
   await pressButton(page, 'Send code', expectedText);
 }
 
+function createEmailScenario(
+  name: string,
+  expectedText: string,
+  beforeOpen: Scenario['beforeOpen'],
+): Scenario {
+  const prepare = (page: Page) => sendCode(page, expectedText);
+  return { name, url: '/sign-in', userTexts: [user.email], beforeOpen, prepare };
+}
+
 function createCodeScenario(name: string, refusal?: { details: object; text: string }): Scenario {
   return {
     name,
     url: '/sign-in',
     userTexts: [user.email],
     async prepare(page) {
-      await stubFunction(page, 'requestSignIn', { result: null });
-      await stubRefusal(page, 'verifyCode', refusal?.details ?? {});
+      await stubCallableResult(page, 'requestSignIn', null);
+      await stubCallableRefusal(page, 'verifyCode', refusal?.details ?? {});
       await sendCode(page, 'Check your e-mail');
       await page.getByTestId('code-input').fill(refusal ? '482913' : '4829');
       if (refusal) await page.getByText(refusal.text).waitFor();
@@ -56,9 +69,25 @@ function createAlertScenario(name: string, isDeleted: boolean, title: string): S
   return {
     name,
     device: { user, cases },
-    beforeOpen: (page) => stubFunction(page, 'getAccountStatus', { result: { isDeleted } }),
+    beforeOpen: (page) => stubCallableResult(page, 'getAccountStatus', { isDeleted }),
     prepare: (page) => page.getByText(title).waitFor(),
   };
+}
+
+/** The device has a case of `user`, whose address now belongs to a new account. */
+async function signInAfterDeletion(page: Page) {
+  const { auth, firestore } = getBackendAdmin();
+  const token = await auth.createCustomToken(await createActiveUser(firestore));
+  await stubCallableResult(page, 'verifyCode', { token });
+  await stubCallableResult(page, 'getBalance', buildBalance());
+  const knownAccount = { schemaVersion: SCHEMA_VERSION, ownerId: user.id };
+  await openApp(page, {
+    url: '/sign-in?code=482913',
+    device: { cases: [pendingCase] },
+    entries: [[`known-account:${user.email}`, JSON.stringify(knownAccount)]],
+  });
+  await page.getByTestId('email-input').fill(user.email);
+  await pressButton(page, 'Sign in', 'Your earlier account was deleted');
 }
 
 export const scenarios: Scenario[] = [
@@ -74,15 +103,13 @@ export const scenarios: Scenario[] = [
     device: { cases },
     prepare: (page) => pressButton(page, /will upload/, 'Choose cases to upload'),
   },
-  {
-    name: 'rate-limited',
-    url: '/sign-in',
-    userTexts: [user.email],
-    async prepare(page) {
-      await stubRefusal(page, 'requestSignIn', { reason: 'rate_limited', retryAfterMs: 3_300_000 });
-      await sendCode(page, 'Too many codes requested');
-    },
-  },
+  createEmailScenario('sending', 'Sending…', (page) => blockCallable(page, 'requestSignIn')),
+  createEmailScenario('mail-failed', 'The e-mail couldn’t be sent', (page) =>
+    stubCallableRefusal(page, 'requestSignIn', { reason: 'mail_failed' }),
+  ),
+  createEmailScenario('rate-limited', 'Too many codes requested', (page) =>
+    stubCallableRefusal(page, 'requestSignIn', { reason: 'rate_limited', retryAfterMs: 3_300_000 }),
+  ),
   {
     name: 'link-offline',
     url: '/sign-in?code=482913',
@@ -98,6 +125,10 @@ export const scenarios: Scenario[] = [
     text: '4 attempts left',
   }),
   createCodeScenario('expired-code', { details: { reason: 'code_expired' }, text: 'has expired' }),
+  createCodeScenario('too-many-attempts', {
+    details: { reason: 'too_many_attempts' },
+    text: 'Too many wrong attempts',
+  }),
   { name: 'already-signed-in', url: '/sign-in', device: { user } },
   {
     name: 'settings',
@@ -108,6 +139,14 @@ export const scenarios: Scenario[] = [
   createSheetScenario('sign-out', 'Sign out', 'Sign out?'),
   createSheetScenario('clear-local-data', 'Clear local data', 'Clear local data?'),
   createSheetScenario('delete', 'Request account deletion', 'Delete your account?'),
+  {
+    name: 'delete-with-uncredited-purchase',
+    url: '/settings',
+    device: { user },
+    entries: [['fake-store-orders', JSON.stringify([PENDING_ORDER])]],
+    prepare: (page) => pressButton(page, 'Request account deletion', '30 credits not added yet'),
+  },
   createAlertScenario('session-expired', false, 'Sign in again to keep syncing'),
   createAlertScenario('deleted', true, 'Your account has been deleted'),
+  { name: 'earlier-account-deleted', launch: signInAfterDeletion },
 ];

@@ -1,11 +1,12 @@
 import { addPurchasedCredits, addRewardedCredit, refundCredit } from '@cytally/domain';
 import type { Page } from '../../browser';
+import { createSpendSteps, seedCredits, type CreditStep } from '../../browser/credits';
 import {
-  createSpendSteps,
-  getCallableUrl,
-  seedCredits,
-  type CreditStep,
-} from '../../browser/credits';
+  abortCallable,
+  blockCallable,
+  reportOffline,
+  stubCallableResult,
+} from '../../browser/network-stubs';
 import { openSignedInApp } from '../../browser/sign-in';
 import { buildBalance } from '../../fixtures/credits';
 import type { Scenario } from '../scenario';
@@ -36,13 +37,20 @@ async function openLoadedCredits(page: Page, steps?: CreditStep[]) {
   await page.getByTestId('ledger-row').first().waitFor();
 }
 
+async function orderPack(page: Page, paymentMethod: RegExp, expectedText: string) {
+  await page.getByRole('button', { name: 'Buy 30 credits' }).click();
+  await page.getByRole('radio', { name: paymentMethod }).click();
+  await page.getByRole('button', { name: 'Pay $6.99' }).click();
+  await page.getByText(expectedText).scrollIntoViewIfNeeded();
+}
+
 export const scenarios: Scenario[] = [
   { name: 'balance', launch: (page) => openLoadedCredits(page) },
   { name: 'signed-out', url: '/credits' },
   {
     name: 'loading',
     async launch(page) {
-      await page.route(getCallableUrl('getBalance'), () => {});
+      await blockCallable(page, 'getBalance');
       await openCredits(page);
       await page.getByLabel('Loading your balance').waitFor();
     },
@@ -50,7 +58,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'error',
     async launch(page) {
-      await page.route(getCallableUrl('getBalance'), (route) => route.abort());
+      await abortCallable(page, 'getBalance');
       await openCredits(page);
       await page.getByText('Credits could not be loaded').waitFor();
     },
@@ -64,13 +72,18 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'offline-without-balance',
+    url: '/credits',
+    device: { user: { id: 'resident', email: 'resident@lab.example' } },
+    beforeOpen: reportOffline,
+    prepare: (page) => page.getByText('Your balance appears here').waitFor(),
+  },
+  {
     name: 'unavailable',
     async launch(page) {
       const availability = { insights: true, rewardedAds: false, stores: [] };
-      const result = buildBalance({ free: 0, paid: 0, ledgerSequence: 6, availability });
-      await page.route(getCallableUrl('getBalance'), (route) =>
-        route.fulfill({ json: { result } }),
-      );
+      const balance = buildBalance({ free: 0, paid: 0, ledgerSequence: 6, availability });
+      await stubCallableResult(page, 'getBalance', balance);
       await openLoadedCredits(page, createSpendSteps(5));
     },
   },
@@ -78,10 +91,31 @@ export const scenarios: Scenario[] = [
     name: 'ad-limit-and-pending-purchase',
     async launch(page) {
       await openLoadedCredits(page, [...Array(5).fill(watchAd), ...createSpendSteps(6)]);
-      await page.getByRole('button', { name: 'Buy 30 credits' }).click();
-      await page.getByRole('radio', { name: /Slow test card/ }).click();
-      await page.getByRole('button', { name: 'Pay $6.99' }).click();
-      await page.getByText('30 credits waiting for payment').waitFor();
+      await orderPack(page, /Slow test card/, '30 credits waiting for payment');
+    },
+  },
+  {
+    name: 'ad-failed',
+    async launch(page) {
+      await openLoadedCredits(page);
+      await page.getByRole('button', { name: /Watch an ad/ }).click();
+      await page.getByRole('button', { name: 'Simulate an ad error' }).click();
+      await page.getByText('No ad could be shown').waitFor();
+    },
+  },
+  {
+    name: 'purchase-failed',
+    async launch(page) {
+      await openLoadedCredits(page);
+      await orderPack(page, /Expired test card/, 'could not complete the purchase');
+    },
+  },
+  {
+    name: 'purchase-unconfirmed',
+    async launch(page) {
+      await abortCallable(page, 'verifyPurchase');
+      await openLoadedCredits(page);
+      await orderPack(page, /^Test card/, '30 credits on the way');
     },
   },
 ];

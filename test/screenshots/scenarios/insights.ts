@@ -1,6 +1,12 @@
 import type { Insight, SavedCase } from '@cytally/domain';
 import type { Page } from '../../browser';
-import { createSpendSteps, getCallableUrl, seedCredits } from '../../browser/credits';
+import { createSpendSteps, seedCredits } from '../../browser/credits';
+import {
+  abortCallable,
+  blockCallable,
+  stubCallableRefusal,
+  stubCallableResult,
+} from '../../browser/network-stubs';
 import { openSignedInApp } from '../../browser/sign-in';
 import { getBackendAdmin } from '../../emulator/support/admin';
 import { buildCaseRecord, MARROW_COUNTS, PUBLISHED_BLOOD_COUNTS } from '../../fixtures/cases';
@@ -65,6 +71,22 @@ function createScenario(name: string, expectedText: string, options?: InsightOpt
   };
 }
 
+function createRequestScenario(
+  name: string,
+  expectedText: string,
+  beforeOpen: Scenario['beforeOpen'],
+): Scenario {
+  return {
+    name,
+    beforeOpen,
+    async launch(page) {
+      await openInsight(page);
+      await page.getByTestId('generate-insight').click();
+      await page.getByText(expectedText).waitFor();
+    },
+  };
+}
+
 export const scenarios: Scenario[] = [
   {
     name: 'ready',
@@ -96,8 +118,7 @@ export const scenarios: Scenario[] = [
     name: 'not-configured',
     async launch(page) {
       const availability = { insights: false, rewardedAds: false, stores: [] };
-      const json = { result: buildBalance({ availability }) };
-      await page.route(getCallableUrl('getBalance'), (route) => route.fulfill({ json }));
+      await stubCallableResult(page, 'getBalance', buildBalance({ availability }));
       await openInsight(page);
       await page.getByText('AI insights are not set up').waitFor();
     },
@@ -112,13 +133,13 @@ export const scenarios: Scenario[] = [
       await page.getByRole('button', { name: 'Cancel request' }).waitFor();
     },
   },
-  {
-    name: 'running',
-    async launch(page) {
-      await page.route(getCallableUrl('generateInsight'), () => {});
-      await openInsight(page);
-      await page.getByTestId('generate-insight').click();
-      await page.getByText('Reviewing the count').waitFor();
-    },
-  },
+  createRequestScenario('running', 'Reviewing the count', (page) =>
+    blockCallable(page, 'generateInsight'),
+  ),
+  createRequestScenario('waiting', 'Waiting for the result', (page) =>
+    abortCallable(page, 'generateInsight'),
+  ),
+  createRequestScenario('refused', 'Not generated', (page) =>
+    stubCallableRefusal(page, 'generateInsight', { reason: 'counts_changed' }),
+  ),
 ];

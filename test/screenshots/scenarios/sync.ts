@@ -1,5 +1,6 @@
 import { createTombstone } from '@cytally/domain';
 import type { Page } from '../../browser';
+import { reportOffline } from '../../browser/network-stubs';
 import { openSignedInApp } from '../../browser/sign-in';
 import { getBackendAdmin } from '../../emulator/support/admin';
 import { buildCaseRecord } from '../../fixtures/cases';
@@ -50,11 +51,6 @@ const entries = [
 ];
 
 const waitForText = (page: Page, text: string) => page.getByText(text).last().waitFor();
-
-/** The app believes that it is offline, while the preview can still load its images. */
-function reportOffline(page: Page) {
-  return page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
-}
 
 function createOfflineScenario(name: string, url: string, expectedText: string): Scenario {
   const prepare = (page: Page) => waitForText(page, expectedText);
