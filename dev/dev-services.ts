@@ -8,6 +8,7 @@ import { loadDevBackend } from './dev-backend';
 async function loadDeviceServices(): Promise<DeviceServices> {
   if (Platform.OS === 'web') {
     await (await import('./browser/system-font')).installSystemFont();
+    (await import('./browser/phone-input')).installPhoneInput();
     return (await import('./browser/browser-services')).createBrowserServices();
   }
   return (await import('@/adapters/native-services')).createNativeServices();

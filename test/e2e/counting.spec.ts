@@ -104,3 +104,22 @@ test('a run of smears needs no touch', async ({ page }) => {
 
   await expect(page.getByTestId('counter-total')).toHaveText('1');
 });
+
+test('Space after a tap pauses, and does not count the tapped tile again', async ({ page }) => {
+  await openCounter(page);
+  await page.getByTestId('cell-tile-band').click();
+
+  await pressKey(page, 'Space');
+
+  await expect(page.getByText('Paused')).toBeVisible();
+  await expect(page.getByTestId('counter-total')).toHaveText('1');
+});
+
+test('Enter finishes a count whose last cell was tapped', async ({ page }) => {
+  await openCounter(page, { counts: { band: 99 } });
+  await page.getByTestId('cell-tile-band').tap();
+
+  await pressKey(page, 'Enter');
+
+  await expect(page.getByTestId('identifier-input')).toBeFocused();
+});
