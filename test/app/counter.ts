@@ -27,3 +27,11 @@ export function tapTile(cellCode: string, tapCount = 1) {
 export function getTotalText() {
   return screen.getByTestId('counter-total', { includeHiddenElements: true });
 }
+
+export function getTile(label: string) {
+  return screen.getByLabelText(label, { includeHiddenElements: true });
+}
+
+export function getLastHapticIntent(services) {
+  return services.haptics.playPattern.mock.lastCall[0];
+}

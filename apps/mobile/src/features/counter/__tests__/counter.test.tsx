@@ -1,23 +1,15 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
-import { getTotalText, openCounter, tapTile, touchTile } from '@test/app/counter';
+import {
+  getLastHapticIntent,
+  getTile,
+  getTotalText,
+  openCounter,
+  tapTile,
+  touchTile,
+} from '@test/app/counter';
 import { pressKey } from '@test/app/keyboard';
+import { pressControl } from '@test/app/press-control';
 import { advanceTime, restartApp } from '@test/app/render-app';
-
-jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
-
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
-function getTile(name) {
-  return screen.getByLabelText(name, { includeHiddenElements: true });
-}
-
-function getLastHapticIntent(services) {
-  return services.haptics.playPattern.mock.lastCall[0];
-}
 
 test('acceptance check 1: the 100th cell opens the target sheet with a long vibration', async () => {
   const services = await openCounter({ counts: { segmented_neutrophil: 99 } });
@@ -98,13 +90,25 @@ describe('input', () => {
 
     expect(screen.getByTestId('finish-count')).toBeDisabled();
   });
+});
 
-  test('the event limit is explained', async () => {
-    await openCounter({ target: null, counts: { band: 20_000 } });
+describe('event limit', () => {
+  const AT_LIMIT = { target: null, counts: { band: 20_000 } };
+
+  test('the limit is explained', async () => {
+    await openCounter(AT_LIMIT);
 
     tapTile('band');
 
     expect(screen.getByText('This count is full')).toBeOnTheScreen();
+  });
+
+  test('the next blind tap cannot finish the count', async () => {
+    await openCounter(AT_LIMIT);
+
+    tapTile('band');
+
+    expect(screen.getByRole('button', { name: 'Finish this count' })).toBeDisabled();
   });
 });
 
@@ -124,9 +128,7 @@ describe('target sheet', () => {
     await openCounter(AT_TARGET);
     await advanceTime(1000);
 
-    act(
-      () => void screen.getByTestId('target-touch-guard').props.onStartShouldSetResponderCapture(),
-    );
+    act(() => void screen.getByTestId('touch-guard').props.onStartShouldSetResponderCapture());
 
     await advanceTime(1199);
     expect(screen.getByTestId('continue-count')).toBeDisabled();
@@ -145,11 +147,11 @@ describe('target sheet', () => {
   test('the choice to continue survives a restart', async () => {
     const services = await openCounter(AT_TARGET);
     await advanceTime(1200);
-    pressButton('Continue');
+    await pressControl('button', 'Continue');
     await advanceTime();
 
     await restartApp(services);
-    pressButton('Resume');
+    await pressControl('button', 'Resume');
     tapTile('band');
 
     expect(getTotalText()).toHaveTextContent('101');
@@ -159,7 +161,7 @@ describe('target sheet', () => {
     await openCounter({ panel: 'ext12', counts: { blast: 4, band: 96 } });
     await advanceTime(1200);
 
-    pressButton('Count 100 more');
+    await pressControl('button', 'Count 100 more');
 
     expect(screen.getByText('/ 200')).toBeOnTheScreen();
   });
@@ -185,63 +187,6 @@ describe('target sheet', () => {
   });
 });
 
-describe('pause', () => {
-  test('a tap is rejected', async () => {
-    const services = await openCounter();
-    pressKey('Space');
-
-    tapTile('band');
-
-    expect(getTotalText()).toHaveTextContent('0');
-    expect(getLastHapticIntent(services)).toBe('rejected');
-  });
-
-  test('leaving the foreground pauses the count', async () => {
-    jest.mocked(AppState.addEventListener).mockClear();
-    await openCounter();
-
-    act(() =>
-      jest
-        .mocked(AppState.addEventListener)
-        .mock.calls.forEach(([, listener]) => listener('background')),
-    );
-
-    expect(screen.getByText('Paused')).toBeOnTheScreen();
-  });
-
-  test('the screen is kept awake only while counting', async () => {
-    await openCounter();
-    expect(useKeepAwake).toHaveBeenCalled();
-    jest.mocked(useKeepAwake).mockClear();
-
-    pressKey('Space');
-
-    expect(useKeepAwake).not.toHaveBeenCalled();
-  });
-
-  test('a recent cell can be moved to another type', async () => {
-    await openCounter({ counts: { monocyte: 1 } });
-    pressButton('Pause');
-
-    fireEvent.press(screen.getAllByRole('button', { name: 'Monocyte' })[0]);
-    fireEvent.press(screen.getByRole('button', { name: /^Lymphocyte/ }));
-
-    expect(getTile('Lymphocyte, 1')).toBeOnTheScreen();
-    expect(getTile('Monocyte, 0')).toBeOnTheScreen();
-  });
-
-  test('a 6-cell count widens to 12 cells and keeps its counts', async () => {
-    await openCounter({ counts: { band: 60 } });
-    pressButton('Pause');
-
-    pressButton('Widen to 12 cells');
-    pressButton('Resume counting');
-    tapTile('blast');
-
-    expect(getTotalText()).toHaveTextContent('61');
-  });
-});
-
 describe('autosave', () => {
   test('a restart keeps the counts and the undo history', async () => {
     const services = await openCounter();
@@ -250,7 +195,7 @@ describe('autosave', () => {
     await advanceTime();
 
     await restartApp(services);
-    pressButton('Resume');
+    await pressControl('button', 'Resume');
     pressKey('Backspace');
 
     expect(getTile('Band, 1')).toBeOnTheScreen();
@@ -272,7 +217,7 @@ describe('autosave', () => {
   test('a draft left without events is dropped', async () => {
     const services = await openCounter();
 
-    pressButton('Back');
+    await pressControl('button', 'Back');
     await advanceTime();
 
     expect([...services.storage.values.keys()].filter((key) => key.startsWith('draft:'))).toEqual(

@@ -1,20 +1,15 @@
-import { formatInteger, MAX_EVENT_COUNT, type CellCode } from '@cytally/domain';
+import type { CellCode } from '@cytally/domain';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ConfirmationSheet } from '@/components';
 import { createThemedStyles } from '@/theme';
 import { getCounterLayout, getFrameStyle, HEADER_HEIGHT } from '../layout/counter-layout';
-import {
-  selectIsPaused,
-  selectIsTargetSheetOpen,
-  useCountSession,
-  useCountState,
-} from '../session/session-context';
+import { selectIsPaused, selectIsTargetSheetOpen, useCountState } from '../session/session-context';
 import { CorrectionSheet } from './CorrectionSheet';
 import { CounterControls } from './CounterControls';
 import { CounterHeader } from './CounterHeader';
+import { EventLimitSheet } from './EventLimitSheet';
 import { PausePanel } from './PausePanel';
 import { TargetSheet } from './TargetSheet';
 import { TileGrid } from './TileGrid';
@@ -31,7 +26,6 @@ function KeepAwake() {
 
 export function CounterView({ identifier, onFinish }: CounterViewProps) {
   const styles = useThemedStyles();
-  const { dismissEventLimit } = useCountSession();
   const panel = useCountState((state) => state.panel);
   const isPaused = useCountState(selectIsPaused);
   const isTargetSheetOpen = useCountState(selectIsTargetSheetOpen);
@@ -50,7 +44,7 @@ export function CounterView({ identifier, onFinish }: CounterViewProps) {
       {!isPaused && <KeepAwake />}
       <View style={[styles.headerBackground, { height: insets.top + HEADER_HEIGHT }]} />
       <View
-        aria-hidden={isTargetSheetOpen || correction !== null}
+        aria-hidden={isTargetSheetOpen || isAtEventLimit || correction !== null}
         style={getFrameStyle({ left: insets.left, top: insets.top, width, height })}
       >
         <CounterHeader identifier={identifier} summaryFrame={layout.summary} onFinish={onFinish} />
@@ -73,17 +67,7 @@ export function CounterView({ identifier, onFinish }: CounterViewProps) {
           onClose={() => setCorrection(null)}
         />
       )}
-      <ConfirmationSheet
-        isVisible={isAtEventLimit}
-        title="This count is full"
-        message={`A case holds ${formatInteger(MAX_EVENT_COUNT)} taps and corrections. Everything counted so far is kept; finish this count and start another.`}
-        confirmLabel="Finish this count"
-        onConfirm={() => {
-          dismissEventLimit();
-          onFinish();
-        }}
-        onCancel={dismissEventLimit}
-      />
+      {isAtEventLimit && <EventLimitSheet onFinish={onFinish} />}
     </View>
   );
 }
