@@ -1,18 +1,25 @@
-import { View } from 'react-native';
+import type { StyleProp, TextStyle } from 'react-native';
 import { createThemedStyles, spacing } from '@/theme';
 import { Text } from './Text';
 
 interface KeyCapProps {
   label: string;
+  style?: StyleProp<TextStyle>;
 }
 
-export function KeyCap({ label }: KeyCapProps) {
+export function KeyCap({ label, style }: KeyCapProps) {
+  const styles = useThemedStyles();
   return (
-    <View style={useThemedStyles().cap}>
-      <Text variant="micro" isStrong isCentered color="neutral" maxFontSizeMultiplier={1}>
-        {label}
-      </Text>
-    </View>
+    <Text
+      variant="micro"
+      isStrong
+      isCentered
+      color="neutral"
+      maxFontSizeMultiplier={1}
+      style={[styles.cap, style]}
+    >
+      {label}
+    </Text>
   );
 }
 

@@ -1,5 +1,5 @@
 import { CELL_TYPES, formatPercent, getPercent, type CellCode, type Panel } from '@cytally/domain';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CellImage, Text } from '@/components';
 import { getTileLabel } from '../cell-labels';
 import type { Frame } from '../layout/counter-layout';
@@ -48,9 +48,7 @@ function TileIdentity({
       >
         {getTileLabel(cellCode, panel, layout.label)}
       </Text>
-      <View style={[styles.part, layout.keyCap]}>
-        <CellKeyCap cellCode={cellCode} />
-      </View>
+      <CellKeyCap cellCode={cellCode} style={[styles.part, layout.keyCap]} />
     </>
   );
 }

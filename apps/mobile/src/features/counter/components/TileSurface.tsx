@@ -2,7 +2,7 @@ import { CELL_TYPES, type CellCode } from '@cytally/domain';
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles, radii } from '@/theme';
-import { selectLastStep, useCountSession, useCountState } from '../session/session-context';
+import { useCountSession, useCountState } from '../session/session-context';
 
 interface TileSurfaceProps {
   cellCode: CellCode;
@@ -17,7 +17,7 @@ export function TileSurface({ cellCode, style, children }: TileSurfaceProps) {
   const styles = useThemedStyles();
   const { recordCell } = useCountSession();
   const count = useCountState((state) => state.tally.counts[cellCode] ?? 0);
-  const isLatest = useCountState((state) => selectLastStep(state)?.cellCode === cellCode);
+  const isLatest = useCountState((state) => state.tally.undoStack?.event.cellCode === cellCode);
   const { label, countsInTotal } = CELL_TYPES[cellCode];
   const recordActivation = () => recordCell(cellCode, 'tap');
 
@@ -52,6 +52,8 @@ const useThemedStyles = createThemedStyles(({ colors, tints }) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.surface,
     userSelect: 'none',
+    // Hit testing stops here instead of visiting the artwork and each text.
+    pointerEvents: 'box-only',
   },
   outsideTotal: {
     borderStyle: 'dashed',
