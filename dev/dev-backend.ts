@@ -16,6 +16,8 @@ async function loadClientOptions() {
   return { host, persistence: nativePersistence };
 }
 
-export async function loadDevBackend(): Promise<Backend> {
+/** With `?backend=none`, the preview behaves as a build without a Firebase project. */
+export async function loadDevBackend(): Promise<Backend | null> {
+  if (Platform.OS === 'web' && window.location.search.includes('backend=none')) return null;
   return createFirebaseBackend(createEmulatorClient(await loadClientOptions()));
 }

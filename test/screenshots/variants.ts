@@ -69,7 +69,7 @@ async function pollLayout({ stableMs, timeoutMs }: { stableMs: number; timeoutMs
     await new Promise(requestAnimationFrame);
     // On a busy machine, several frames can pass before React's scheduled render runs.
     await new Promise((resolve) => requestIdleCallback(resolve, { timeout: timeoutMs }));
-    const layout = [...document.body.querySelectorAll('div')]
+    const layout = [...document.body.querySelectorAll('div:not([role=progressbar] *)')]
       .map((element) => {
         const { x, y, width, height } = element.getBoundingClientRect();
         return [x, y, width, height, element.style.opacity].join();

@@ -91,6 +91,8 @@ async function signInAfterDeletion(page: Page) {
 }
 
 export const scenarios: Scenario[] = [
+  { name: 'not-set-up', url: '/sign-in?backend=none' },
+  { name: 'not-set-up-settings', url: '/settings?backend=none' },
   {
     name: 'sign-in',
     url: '/sign-in',

@@ -45,6 +45,7 @@ async function orderPack(page: Page, paymentMethod: RegExp, expectedText: string
 }
 
 export const scenarios: Scenario[] = [
+  { name: 'not-set-up', url: '/credits?backend=none' },
   { name: 'balance', launch: (page) => openLoadedCredits(page) },
   { name: 'signed-out', url: '/credits' },
   {
