@@ -4,7 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing, useTheme, type Tone } from '@/theme';
+import { createThemedStyles, radii, spacing, useTheme, type Tone } from '@/theme';
 import { Icon, type IconGlyph } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -30,9 +30,13 @@ export const TONE_ICONS: Record<Tone, IconGlyph> = {
 
 export function Notice({ message, title, tone = 'neutral', icon, actions, testID }: NoticeProps) {
   const { tints } = useTheme();
+  const styles = useThemedStyles();
   useAnnouncement(tone === 'error' ? message : null);
   return (
-    <View testID={testID} style={[styles.notice, { backgroundColor: tints[tone] }]}>
+    <View
+      testID={testID}
+      style={[styles.notice, tone === 'error' && styles.error, { backgroundColor: tints[tone] }]}
+    >
       <Icon glyph={icon ?? TONE_ICONS[tone]} color={tone} />
       <View style={styles.content}>
         {title !== undefined && (
@@ -53,13 +57,15 @@ export function Notice({ message, title, tone = 'neutral', icon, actions, testID
   );
 }
 
-const styles = StyleSheet.create({
+const useThemedStyles = createThemedStyles(({ contentColors }) => ({
   notice: {
     flexDirection: 'row',
     gap: spacing.sm,
     padding: spacing.md,
     borderRadius: radii.control,
   },
+  // The light error tint is too close to the page's background to outline the notice.
+  error: { borderWidth: StyleSheet.hairlineWidth, borderColor: contentColors.error },
   content: { flex: 1 },
   actions: { marginTop: spacing.sm },
-});
+}));

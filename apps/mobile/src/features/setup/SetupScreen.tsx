@@ -94,7 +94,7 @@ export function SetupScreen() {
           <TextField
             testID="identifier-input"
             label="Identifier (optional)"
-            placeholder="Patient or accession number"
+            placeholder="Patient or accession ID"
             value={field.value}
             onChangeText={field.onChange}
             maxLength={TEXT_LIMITS.identifier}

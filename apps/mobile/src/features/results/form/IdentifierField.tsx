@@ -6,7 +6,7 @@ export function IdentifierField(fieldProps: Omit<LimitedFieldProps, 'name' | 'la
       name="identifier"
       testID="identifier-input"
       label="Identifier"
-      placeholder="Patient or accession number"
+      placeholder="Patient or accession ID"
       autoCapitalize="characters"
       autoComplete="off"
       autoCorrect={false}
