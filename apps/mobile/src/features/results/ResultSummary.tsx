@@ -9,6 +9,7 @@ import { memo } from 'react';
 import { Card } from '@/components';
 import { BloodChart } from './charts/BloodChart';
 import { MarrowCharts } from './charts/MarrowCharts';
+import { DeferredContent } from './DeferredContent';
 import { Figure, FigureRow } from './Figure';
 import { ThresholdNotices } from './ThresholdNotices';
 
@@ -73,7 +74,9 @@ export const ResultSummary = memo(function ResultSummary({
         </FigureRow>
       </Card>
       <ThresholdNotices notices={thresholdNotices} onCountMore={onCountMore} />
-      {marrow ? <MarrowCharts groups={marrow.groups} /> : <BloodChart rows={rows} />}
+      <DeferredContent>
+        {marrow ? <MarrowCharts groups={marrow.groups} /> : <BloodChart rows={rows} />}
+      </DeferredContent>
     </>
   );
 });
