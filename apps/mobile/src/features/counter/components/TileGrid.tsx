@@ -28,6 +28,7 @@ function GroupSubtotal({ group, frame }: GridLayout['groups'][number]) {
       <LiveText
         variant="micro"
         color="neutral"
+        style={[styles.figures, { height: frame.height, lineHeight: frame.height }]}
         selectText={({ tally }) => {
           const count = getGroupCount(tally.counts, group);
           return `${count} · ${formatPercent(getPercent(count, tally.total))}`;
@@ -56,4 +57,6 @@ export const TileGrid = memo(function TileGrid({ panel, layout }: TileGridProps)
 
 const styles = StyleSheet.create({
   subtotal: { paddingHorizontal: spacing.sm },
+  // A fixed frame, so that a new figure does not lay out the row again.
+  figures: { position: 'absolute', top: 0, right: spacing.sm, width: 140, textAlign: 'right' },
 });
