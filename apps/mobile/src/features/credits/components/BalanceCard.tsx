@@ -1,6 +1,6 @@
 import { getTotalCredits, INSIGHT_COST, type Balance } from '@cytally/domain';
 import { View } from 'react-native';
-import { Card, Row, Skeleton, Text } from '@/components';
+import { Card, Row, Text } from '@/components';
 import { useStores } from '@/stores/store-hooks';
 import { createThemedStyles, radii, spacing, textRoles } from '@/theme';
 import { formatRefill } from '../format-credits';
@@ -55,28 +55,15 @@ export function BalanceCard({ balance }: { balance: Balance }) {
   );
 }
 
-export function BalanceCardSkeleton() {
-  return (
-    <Card accessible role="progressbar" aria-label="Loading your balance">
-      <Skeleton width="55%" height={44} />
-      <Skeleton height={8} />
-      <Row gap="xxl">
-        <Skeleton width="40%" height={41} />
-        <Skeleton width="35%" height={41} />
-      </Row>
-    </Card>
-  );
-}
-
 const useThemedStyles = createThemedStyles(({ colors, contentColors, name }) => ({
   figure: { fontSize: textRoles.display.fontSize, lineHeight: textRoles.display.lineHeight },
   total: { alignItems: 'baseline' },
   bar: { flexDirection: 'row', gap: 2, height: 8, borderRadius: radii.pill, overflow: 'hidden' },
   emptyBar: { backgroundColor: colors.inset },
   segment: { minWidth: spacing.sm },
-  free: { backgroundColor: colors.accent },
-  // In the dark theme the accent's text color is too close to its fill.
-  paid: { backgroundColor: name === 'dark' ? contentColors.neutral : contentColors.accent },
+  // In the dark theme the accent's fill is dimmed, to differ from its text color.
+  free: { backgroundColor: colors.accent, opacity: name === 'dark' ? 0.7 : 1 },
+  paid: { backgroundColor: contentColors.accent },
   legends: { alignItems: 'flex-start' },
   legend: { flexGrow: 1, maxWidth: '100%' },
   legendLabel: { flexShrink: 1 },

@@ -12,16 +12,16 @@ import {
   navigateBack,
   Notice,
   Screen,
-  SkeletonRows,
 } from '@/components';
 import type { CreditService } from '@/services/credit-service';
 import { useServices } from '@/services/services';
 import { useUser } from '@/stores/store-hooks';
 import { useIsOnline } from '@/stores/use-is-online';
 import { useBalanceQuery } from '../balance-query';
-import { BalanceCard, BalanceCardSkeleton } from '../components/BalanceCard';
+import { BalanceCard } from '../components/BalanceCard';
 import { CreditHistory } from '../components/CreditHistory';
 import { CreditPacks } from '../components/CreditPacks';
+import { CreditsSkeleton } from '../components/CreditsSkeleton';
 import { RetryNotice } from '../components/RetryNotice';
 import { RewardedAdCard } from '../components/RewardedAdCard';
 
@@ -50,19 +50,12 @@ function AccountCredits({ service, userId }: { service: CreditService; userId: s
       />
     );
   }
-  if (!balance) {
-    return (
-      <Columns
-        first={<BalanceCardSkeleton />}
-        second={<SkeletonRows rowCount={4} label="Loading the history" />}
-      />
-    );
-  }
+  if (!balance) return <CreditsSkeleton />;
 
-  const cacheNote = `This is your balance as of ${formatDateTime(query.dataUpdatedAt)}.`;
+  const cacheNote = `Balance as of ${formatDateTime(query.dataUpdatedAt)}.`;
   return (
     <>
-      {!isOnline && <Notice icon={WifiOff} message={`You are offline. ${cacheNote}`} />}
+      {!isOnline && <Notice icon={WifiOff} title="You are offline" message={cacheNote} />}
       {isOnline && query.isError && (
         <RetryNotice message={`The server did not answer. ${cacheNote}`} query={query} />
       )}
@@ -71,17 +64,11 @@ function AccountCredits({ service, userId }: { service: CreditService; userId: s
           <>
             <BalanceCard balance={balance} />
             <RewardedAdCard userId={userId} balance={balance} />
-            <CreditPacks userId={userId} balance={balance} />
           </>
         }
-        second={
-          <CreditHistory
-            service={service}
-            userId={userId}
-            ledgerSequence={balance.ledgerSequence}
-          />
-        }
+        second={<CreditPacks userId={userId} balance={balance} />}
       />
+      <CreditHistory service={service} userId={userId} ledgerSequence={balance.ledgerSequence} />
     </>
   );
 }
@@ -105,7 +92,7 @@ function CreditsContent() {
       <EmptyState
         icon={Coins}
         title={`${MONTHLY_FREE_CREDITS} free credits every month`}
-        message="One credit buys one AI insight on a finished count. Sign in to get yours. There is no subscription."
+        message="One credit buys one AI insight. Sign in to get yours, with no subscription."
         action={<Button label="Sign in" onPress={() => router.navigate('/sign-in')} />}
       />
     );
