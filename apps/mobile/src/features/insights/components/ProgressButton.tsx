@@ -7,6 +7,6 @@ export function ProgressButton({ queue }: { queue: InsightEngine['queue'] }) {
   return useIsConnected(queue) ? (
     <Button testID="generate-insight" label="Generating…" isBusy />
   ) : (
-    <Button testID="generate-insight" label="Waiting for a connection" disabled />
+    <Button testID="generate-insight" label="Waiting for a connection" variant="outline" disabled />
   );
 }

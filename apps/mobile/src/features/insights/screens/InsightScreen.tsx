@@ -5,6 +5,7 @@ import { BalanceButton } from '@/features/credits/components/BalanceButton';
 import { CaseRoute } from '@/features/routing/CaseRoute';
 import type { CaseEntry } from '@/stores/case-store';
 import { useStores, useUser } from '@/stores/store-hooks';
+import { useWideLayout } from '@/theme';
 import { isBasedOnEarlierCount, isInProgress } from '../case-insights';
 import { BlockerAction } from '../components/BlockerAction';
 import { BlockerNotice } from '../components/BlockerNotice';
@@ -26,6 +27,7 @@ const TITLE = 'AI insight';
 function CaseInsight({ entry }: { entry: CaseEntry }) {
   const { savedCase } = entry;
   const { environment } = useStores();
+  const isWide = useWideLayout();
   const { store, engine } = useInsightContext();
   const userId = useUser()?.id;
   const balance = useBalanceQuery().data;
@@ -54,16 +56,22 @@ function CaseInsight({ entry }: { entry: CaseEntry }) {
     );
   }
 
+  const requestDetails = <RequestDetails savedCase={savedCase} balance={balance} />;
   return (
     <Screen
       isWide
       header={{ title: TITLE, actions: balance && <BalanceButton balance={balance} /> }}
       footer={renderFooter()}
     >
-      <InsightDisclaimer />
-      <CaseHeading savedCase={savedCase} />
       <Columns
         first={
+          <>
+            <InsightDisclaimer />
+            <CaseHeading savedCase={savedCase} />
+            {isWide && requestDetails}
+          </>
+        }
+        second={
           <>
             {progress && engine && <ProgressNotice progress={progress} queue={engine.queue} />}
             {blocker && !hasCurrentInsight && (
@@ -74,8 +82,8 @@ function CaseInsight({ entry }: { entry: CaseEntry }) {
             <InsightList insights={doneInsights} savedCase={savedCase} />
           </>
         }
-        second={<RequestDetails savedCase={savedCase} balance={balance} />}
       />
+      {!isWide && requestDetails}
     </Screen>
   );
 }
