@@ -34,14 +34,14 @@ function formatButtonLabel(caseCount: number | null): string {
 function Progress({ progress }: { progress: ExportProgress | null }) {
   const { writtenCount, caseCount } = progress ?? { writtenCount: 0, caseCount: 0 };
   return (
-    <>
+    <View style={styles.progress}>
       <Text variant="caption" color="neutral" isNumeric>
         {progress
           ? `${formatInteger(writtenCount)} of ${formatInteger(caseCount)} written`
           : 'Loading all cases…'}
       </Text>
       <ProgressBar label="Export progress" value={writtenCount} max={caseCount} />
-    </>
+    </View>
   );
 }
 
@@ -80,6 +80,7 @@ export function CasesCsvExport({
         testID="share-cases"
         label={isPreparing ? 'Preparing…' : formatButtonLabel(caseCount)}
         variant={variant}
+        maxFontScale={1.2}
         isBusy={isPreparing}
         disabled={status.type === 'presenting'}
         onShare={shareCases}
@@ -89,5 +90,6 @@ export function CasesCsvExport({
 }
 
 const styles = StyleSheet.create({
+  progress: { gap: spacing.xs, marginBottom: spacing.sm },
   stack: { gap: spacing.sm },
 });

@@ -35,8 +35,8 @@ export function CasesExportButton({ filter, isFiltered, disabled }: CasesExportB
         actions={
           <>
             <CasesCsvExport
-              // Remounts on close, so that an export is canceled before the sheet has slid out.
-              key={String(isOpen)}
+              // A remount cancels the export as soon as the sheet closes or `includesNotes` changes.
+              key={`${isOpen}-${includesNotes}`}
               filter={filter}
               includesNotes={includesNotes}
               variant="primary"

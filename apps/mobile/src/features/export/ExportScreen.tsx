@@ -31,13 +31,14 @@ function CaseExport({ savedCase }: { savedCase: SavedCase }) {
     includesNotes,
     insight: includesInsight ? insight : null,
   });
-  const { status, startExport, clearProblem } = useFileExport(() =>
+  const { status, startExport, resetExport } = useFileExport(() =>
     createReportFile(files, report, format),
   );
 
-  function selectFormat(nextFormat: ExportFormat) {
-    setFormat(nextFormat);
-    clearProblem();
+  /** Resets the export too, so that the shared file never differs from the options on screen. */
+  function changeOption<Value>(setOption: (value: Value) => void, value: Value) {
+    resetExport();
+    setOption(value);
   }
 
   const options = (
@@ -46,15 +47,19 @@ function CaseExport({ savedCase }: { savedCase: SavedCase }) {
         label="File format"
         segments={FORMAT_SEGMENTS}
         value={format}
-        onChange={selectFormat}
+        onChange={(value) => changeOption(setFormat, value)}
       />
       <ListGroup>
         <NotesToggle
           hasNotes={savedCase.notes !== ''}
           isOn={includesNotes}
-          onToggle={setIncludesNotes}
+          onToggle={(isOn) => changeOption(setIncludesNotes, isOn)}
         />
-        <InsightToggle insight={insight} isOn={includesInsight} onToggle={setIncludesInsight} />
+        <InsightToggle
+          insight={insight}
+          isOn={includesInsight}
+          onToggle={(isOn) => changeOption(setIncludesInsight, isOn)}
+        />
       </ListGroup>
     </>
   );

@@ -9,6 +9,7 @@ interface ShareButtonProps {
   variant?: ButtonVariant;
   isBusy: boolean;
   disabled?: boolean;
+  maxFontScale?: number;
   testID: string;
   style?: StyleProp<ViewStyle>;
   onShare: (anchor: ShareAnchor | undefined) => void;

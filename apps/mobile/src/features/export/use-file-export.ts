@@ -10,7 +10,7 @@ export type ExportStatus =
   | { type: 'preparing' | 'presenting'; action: ExportAction }
   | { type: 'failed'; problem: ExportProblem };
 
-/** `signal` is aborted when the component unmounts. */
+/** `signal` is aborted by `resetExport` and when the component unmounts. */
 type CreateFile = (signal: AbortSignal) => Promise<ExportedFile>;
 
 const IDLE: ExportStatus = { type: 'idle' };
@@ -42,7 +42,11 @@ export function useFileExport(createFile: CreateFile) {
 
     setStatus({ type: 'preparing', action });
     const file = await createFile(signal).catch(() => null);
-    if (signal.aborted) return false;
+    if (signal.aborted) {
+      activeExport.current = null;
+      setStatus(IDLE);
+      return false;
+    }
     const problem = file ? await presentFile(file, action, anchor) : 'createFailed';
 
     activeExport.current = null;
@@ -50,9 +54,14 @@ export function useFileExport(createFile: CreateFile) {
     return problem === null;
   }
 
-  function clearProblem() {
+  /**
+   * Cancels the active export and clears a problem. The status stays `preparing` until `createFile`
+   * settles, so that the canceled file cannot overwrite that of the next export.
+   */
+  function resetExport() {
+    activeExport.current?.abort();
     if (status.type === 'failed') setStatus(IDLE);
   }
 
-  return { status, startExport, clearProblem };
+  return { status, startExport, resetExport };
 }

@@ -161,6 +161,29 @@ describe('the Export screen', () => {
     expect(files.shareFile).not.toHaveBeenCalled();
   });
 
+  test('shares nothing when the notes are switched off during preparation', async () => {
+    const files = await openExport();
+    const finishPrinting = deferNextCall(files.printPdf);
+    await pressControl('button', 'Share PDF');
+
+    await pressControl('switch', /Include notes/);
+    await finishPrinting();
+
+    expect(files.shareFile).not.toHaveBeenCalled();
+  });
+
+  test('exports again after an option change has canceled an export', async () => {
+    const files = await openExport();
+    const finishPrinting = deferNextCall(files.printPdf);
+    await pressControl('button', 'Share PDF');
+    await pressControl('switch', /Include notes/);
+    await finishPrinting();
+
+    await pressControl('button', 'Share PDF');
+
+    expect(getSharedText(files)).not.toContain('Toxic granulation');
+  });
+
   test('says when the file could not be created', async () => {
     const files = await openExport();
     files.printPdf.mockRejectedValueOnce(new Error('No space left on device'));
@@ -216,6 +239,15 @@ describe('the Case List export', () => {
     await finishWriting();
 
     expect(files.shareFile.mock.lastCall[0].name).toMatch(/^cytally-cases-[\d-]+\.csv$/);
+  });
+
+  test('shares nothing when the notes are switched off during preparation', async () => {
+    const { files, finishWriting } = await startCaseListExport();
+
+    await pressControl('switch', /Include notes/);
+    await finishWriting();
+
+    expect(files.shareFile).not.toHaveBeenCalled();
   });
 
   test('shares nothing after Cancel', async () => {

@@ -29,7 +29,7 @@ export function FilePreview({ report, format }: FilePreviewProps) {
           </Text>
           <Text variant="caption" color="neutral" maxFontSizeMultiplier={1.2}>
             {isPdf
-              ? `${files.getPageSetup().paperSize}, with charts and signature line`
+              ? `${files.getPageSetup().paperSize} size, with charts and signature line`
               : `${CSV_COLUMNS.length} columns, the main ones shown`}
           </Text>
         </View>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Row } from '@/components';
 import { createThemedStyles, radii, spacing } from '@/theme';
@@ -6,7 +7,7 @@ import { PreviewText } from './PreviewText';
 interface PreviewRowProps {
   label: string;
   /** Right-aligned, in columns of `columnWidths`. */
-  values: readonly (string | number | undefined)[];
+  values: readonly ReactNode[];
   columnWidths: readonly number[];
   isHeading?: boolean;
   /** Drawn below the label. `fraction` is its share of the label column's width. */

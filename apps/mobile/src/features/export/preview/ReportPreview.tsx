@@ -30,16 +30,14 @@ function LabeledLine({ label, children }: { label: string; children: ReactNode }
   );
 }
 
-function TextSection({ heading, paragraphs }: { heading: string; paragraphs: string[] }) {
+function TextSection({ heading, children }: { heading: string; children: ReactNode }) {
   const styles = useThemedStyles();
   return (
     <View style={styles.lines}>
       <PreviewText isStrong color="accent">
         {heading}
       </PreviewText>
-      {paragraphs.map((paragraph, index) => (
-        <PreviewText key={index}>{paragraph}</PreviewText>
-      ))}
+      {children}
     </View>
   );
 }
@@ -84,17 +82,21 @@ export function ReportPreview({ report }: { report: Report }) {
           {notice}
         </PreviewText>
       ))}
-      {notes !== '' && <TextSection heading={NOTES_HEADING} paragraphs={[notes]} />}
+      {notes !== '' && (
+        <TextSection heading={NOTES_HEADING}>
+          <PreviewText>{notes}</PreviewText>
+        </TextSection>
+      )}
       {insight && (
-        <TextSection
-          heading={INSIGHT_HEADING}
-          paragraphs={[
-            listInsightCaveats(insight).join(' '),
-            ...listInsightSections(insight).map(
-              ({ heading, items }) => `${heading}\n${items.map((item) => `• ${item}`).join('\n')}`,
-            ),
-          ]}
-        />
+        <TextSection heading={INSIGHT_HEADING}>
+          <PreviewText color="neutral">{listInsightCaveats(insight).join(' ')}</PreviewText>
+          {listInsightSections(insight).map(({ heading, items }) => (
+            <View key={heading}>
+              <PreviewText isStrong>{heading}</PreviewText>
+              <PreviewText>{items.map((item) => `• ${item}`).join('\n')}</PreviewText>
+            </View>
+          ))}
+        </TextSection>
       )}
     </View>
   );

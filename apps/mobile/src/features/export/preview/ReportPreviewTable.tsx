@@ -1,31 +1,42 @@
 import { CONCENTRATION_UNIT, listReportRows, type Report, type ReportRow } from '@cytally/domain';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '@/theme';
 import { PreviewRow } from './PreviewRow';
+import { PreviewText } from './PreviewText';
 
 interface ValueColumn {
   heading: string;
   width: number;
-  getText: (row: ReportRow) => string | number;
+  renderValue: (row: ReportRow) => ReactNode;
 }
 
 const COUNT_COLUMN: ValueColumn = {
   heading: 'Count',
   width: 42,
-  getText: (row) => row.proportion.count,
+  renderValue: (row) => row.proportion.count,
 };
 
 const RELATIVE_COLUMNS: ValueColumn[] = [
   COUNT_COLUMN,
-  { heading: '%', width: 38, getText: (row) => row.percentText },
-  { heading: '95% CI', width: 74, getText: (row) => row.intervalText },
+  { heading: '%', width: 38, renderValue: (row) => row.percentText },
+  { heading: '95% CI', width: 74, renderValue: (row) => row.intervalText },
 ];
 
 /** A phone has no room for a fourth column, so the interval goes below the percentage. */
 const ABSOLUTE_COLUMNS: ValueColumn[] = [
   COUNT_COLUMN,
-  { heading: '%\n95% CI', width: 74, getText: (row) => `${row.percentText}\n${row.intervalText}` },
-  { heading: CONCENTRATION_UNIT, width: 48, getText: (row) => row.concentrationText },
+  {
+    heading: '%\n95% CI',
+    width: 74,
+    renderValue: (row) => (
+      <>
+        <PreviewText isStrong>{row.percentText}</PreviewText>
+        <PreviewText color="neutral">{`\n${row.intervalText}`}</PreviewText>
+      </>
+    ),
+  },
+  { heading: CONCENTRATION_UNIT, width: 48, renderValue: (row) => row.concentrationText },
 ];
 
 export function ReportPreviewTable({ report }: { report: Report }) {
@@ -57,7 +68,7 @@ export function ReportPreviewTable({ report }: { report: Report }) {
           isHeading={row.type === 'group'}
           label={row.label}
           bar={getBar(row)}
-          values={columns.map((column) => column.getText(row))}
+          values={columns.map((column) => column.renderValue(row))}
           columnWidths={columnWidths}
         />
       ))}
