@@ -1,7 +1,13 @@
 import { CELL_TYPES, type CellCode } from '@cytally/domain';
 import { Image, View } from 'react-native';
 import { Card, CellImage, Row, Text } from '@/components';
-import { createThemedStyles, spacing, useTheme, useWideLayout } from '@/theme';
+import {
+  createThemedStyles,
+  spacing,
+  useLandscapePhoneLayout,
+  useTheme,
+  useWideLayout,
+} from '@/theme';
 import { getArtworkSizes } from './artwork-scale';
 import { MORPHOLOGY } from './morphology';
 
@@ -30,6 +36,7 @@ export function GuideCard({ cellCode, stageLabel }: GuideCardProps) {
   const styles = useThemedStyles();
   const { artworkOpacity } = useTheme();
   const isWide = useWideLayout();
+  const isLandscapePhone = useLandscapePhoneLayout();
   const { label } = CELL_TYPES[cellCode];
   const { diameter, nucleus, cytoplasm, distinction } = MORPHOLOGY[cellCode];
   const { cellSize, redCellSize } = getArtworkSizes(
@@ -38,13 +45,21 @@ export function GuideCard({ cellCode, stageLabel }: GuideCardProps) {
     MAX_ARTWORK_SIZE,
   );
   return (
-    <Card isFlush testID={`guide-card-${cellCode}`} style={styles.card}>
+    <Card
+      isFlush
+      testID={`guide-card-${cellCode}`}
+      style={[styles.card, isLandscapePhone && styles.horizontalCard]}
+    >
       <Row
         accessible
         role="img"
         aria-label={`${label} beside a red cell, to scale`}
         gap="lg"
-        style={[styles.artwork, isWide && styles.uniformArtwork]}
+        style={[
+          styles.artwork,
+          isLandscapePhone && styles.leadingArtwork,
+          isWide && !isLandscapePhone && styles.uniformArtwork,
+        ]}
       >
         <CellImage cellCode={cellCode} size={cellSize} />
         <View style={styles.redCell}>
@@ -59,7 +74,7 @@ export function GuideCard({ cellCode, stageLabel }: GuideCardProps) {
           </Text>
         </View>
       </Row>
-      <View style={styles.texts}>
+      <View style={[styles.texts, isLandscapePhone && styles.trailingTexts]}>
         <View>
           <Text role="heading" variant="heading">
             {label}
@@ -89,7 +104,12 @@ const useThemedStyles = createThemedStyles(({ colors }) => ({
   },
   // Cards side by side need one height, so that their texts line up.
   uniformArtwork: { height: MAX_ARTWORK_SIZE + 2 * spacing.md },
-  redCell: { alignItems: 'center', gap: spacing.xs },
+  // The padding offsets the caption, so that both cells share one center line.
+  redCell: { alignItems: 'center', gap: spacing.xs, paddingTop: 36 },
   texts: { gap: spacing.sm, padding: spacing.lg },
   facts: { gap: spacing.xs },
+  // A vertical card is taller than the window of a phone in landscape.
+  horizontalCard: { flexDirection: 'row' },
+  leadingArtwork: { width: 320, borderBottomWidth: 0, borderRightWidth: 1 },
+  trailingTexts: { flex: 1 },
 }));

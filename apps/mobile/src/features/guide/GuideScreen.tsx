@@ -3,7 +3,7 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ListGroup, ListRow, Notice, Row, Screen, Section, Text } from '@/components';
-import { spacing, useWideLayout } from '@/theme';
+import { spacing, useLandscapePhoneLayout, useWideLayout } from '@/theme';
 import { getInitialSection, GUIDE_SECTIONS } from './guide-sections';
 import { GuideCard } from './GuideCard';
 import { SeriesOverview } from './SeriesOverview';
@@ -21,14 +21,13 @@ export function GuideScreen() {
   const { panel } = useLocalSearchParams<{ panel?: string }>();
   const [section, setSection] = useState(getInitialSection(panel));
   const isWide = useWideLayout();
+  const isLandscapePhone = useLandscapePhoneLayout();
+  const hasTwoColumns = isWide && !isLandscapePhone;
   const { title, summary, isSeries, cellCodes } = section;
 
   return (
     <Screen isWide={isWide} header={{ title: 'Cell guide' }}>
-      <Notice
-        icon={GraduationCap}
-        message="A teaching aid, not a diagnostic reference. The drawings show typical cells on a Wright-Giemsa stain, and sizes vary between textbooks."
-      />
+      <Notice icon={GraduationCap} message="A teaching aid, not a diagnostic reference." />
       <Row isWrapping role="radiogroup" aria-label="Cells to show">
         {GUIDE_SECTIONS.map((option) => (
           <Chip
@@ -48,7 +47,7 @@ export function GuideScreen() {
         {isSeries && <SeriesOverview cellCodes={cellCodes} />}
         <View style={styles.grid}>
           {cellCodes.map((cellCode, index) => (
-            <View key={cellCode} style={[styles.gridItem, isWide && styles.wideGridItem]}>
+            <View key={cellCode} style={[styles.gridItem, hasTwoColumns && styles.wideGridItem]}>
               <GuideCard
                 cellCode={cellCode}
                 stageLabel={isSeries ? `Stage ${index + 1} of ${cellCodes.length}` : undefined}
@@ -56,6 +55,9 @@ export function GuideScreen() {
             </View>
           ))}
         </View>
+        <Text variant="caption" color="neutral">
+          The drawings show typical cells on a Wright-Giemsa stain. Sizes vary between textbooks.
+        </Text>
       </Section>
       <Section title="Cells without a tile">
         <ListGroup>
