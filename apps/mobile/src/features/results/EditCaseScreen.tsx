@@ -48,7 +48,15 @@ function CaseEditor({ entry: { savedCase, record } }: { entry: CaseEntry }) {
     <Screen
       header={{
         title: TITLE,
-        actions: <Button isCompact variant="plain" label="Cancel" onPress={cancelEditing} />,
+        actions: (
+          <Button
+            isCompact
+            variant="plain"
+            label="Cancel"
+            maxFontScale={1.2}
+            onPress={cancelEditing}
+          />
+        ),
       }}
       footer={
         <Button
@@ -71,10 +79,10 @@ function CaseEditor({ entry: { savedCase, record } }: { entry: CaseEntry }) {
         form={form}
         returnKeyType="next"
         submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('specimenSource')}
+        onSubmitEditing={() => form.setFocus(mode === 'blood' ? 'wbcText' : 'specimenSource')}
       />
-      <SpecimenFields form={form} mode={mode} />
       {mode === 'blood' && <WbcField form={form} nrbcCount={tally.counts.nrbc ?? 0} />}
+      <SpecimenFields form={form} mode={mode} />
       <ConfirmationSheet
         isVisible={isConfirmingDiscard}
         isDestructive

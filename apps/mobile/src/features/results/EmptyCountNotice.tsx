@@ -1,5 +1,10 @@
 import { Notice } from '@/components';
 
 export function EmptyCountNotice() {
-  return <Notice tone="warning" message="Count at least one cell before saving this case." />;
+  return (
+    <Notice
+      tone="warning"
+      message="Count at least one cell before saving. NRBC and megakaryocytes are not in the total."
+    />
+  );
 }

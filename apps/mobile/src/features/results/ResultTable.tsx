@@ -26,7 +26,7 @@ export function ResultTable({ differential, target = null, wbcField }: ResultTab
       </Text>
       <CalculationGuide mode={differential.mode} />
       {wbcField}
-      <AbsoluteCounts differential={differential} />
+      <AbsoluteCounts differential={differential} hasWbcField={wbcField !== undefined} />
     </>
   );
 }

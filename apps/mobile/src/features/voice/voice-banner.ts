@@ -34,9 +34,7 @@ function getAmbiguityBanner(text: string, candidates: readonly CellCode[], local
 
 function getWarningTexts(heard: HeardPhrase, locale: string): Omit<VoiceBanner, 'tone'> {
   if (heard.type === 'revised') {
-    const detail = heard.revisedText
-      ? `then heard ${quoteText(heard.revisedText)}`
-      : 'may be wrong';
+    const detail = heard.revisedText ? `may be ${quoteText(heard.revisedText)}` : 'may be wrong';
     return { title: `Check ${quoteText(heard.committedText)}`, detail };
   }
   if (heard.type === 'ambiguous') {

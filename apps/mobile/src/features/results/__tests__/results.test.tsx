@@ -58,6 +58,12 @@ describe('a marrow result', () => {
     );
   });
 
+  test('a stage that was not seen has no share of its series', async () => {
+    await openResult({ panel: 'marrow', counts: { myelocyte: 100 } });
+
+    expect(screen.getByTestId('result-row-blast')).not.toHaveTextContent(/of series/);
+  });
+
   test('"Count 100 more" reopens the Counter with a raised target', async () => {
     const { services } = await openResult(MARROW_DRAFT);
 

@@ -1,6 +1,7 @@
 import {
   CELL_TYPES,
   formatPercent,
+  type CellCode,
   type DifferentialRow,
   type Lineage,
   type MarrowGroup,
@@ -17,6 +18,9 @@ const MIN_BAR_LENGTH = 1.5;
 const LABEL_WIDTH = 80;
 const VALUE_WIDTH = 54;
 const MAX_LABEL_SCALE = 1.2;
+
+/** Replaces the short label "Neutrophil", since the "Neutrophils" figure includes the bands. */
+const AXIS_LABELS: Partial<Record<CellCode, string>> = { segmented_neutrophil: 'Segmented' };
 
 function getColorGroup(lineage: Lineage): MarrowGroup {
   return lineage === 'myeloid' ? 'myeloid' : 'other';
@@ -37,7 +41,7 @@ function ChartBar({ row }: { row: DifferentialRow }) {
         maxFontSizeMultiplier={MAX_LABEL_SCALE}
         style={{ width: LABEL_WIDTH * labelScale }}
       >
-        {shortLabel}
+        {AXIS_LABELS[row.cellCode] ?? shortLabel}
       </Text>
       <View style={styles.track}>
         <Svg width="100%" height={BAR_HEIGHT}>

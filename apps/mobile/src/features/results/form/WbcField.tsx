@@ -6,7 +6,7 @@ import {
   parseWbcInput,
 } from '@cytally/domain';
 import { useController, useWatch } from 'react-hook-form';
-import { Button, Notice, SegmentedControl, Text, TextField } from '@/components';
+import { Button, Notice, RadioCard, Row, Text, TextField } from '@/components';
 import type { CaseForm } from './use-case-form';
 
 interface WbcFieldProps {
@@ -89,12 +89,28 @@ export function WbcField({ form, nrbcCount }: WbcFieldProps) {
           <Text variant="detail" isStrong>
             {NRBC_QUESTION}
           </Text>
-          <SegmentedControl<boolean | null>
-            label={NRBC_QUESTION}
-            segments={NRBC_ANSWERS}
-            value={excludesNrbc}
-            onChange={(answer) => setValue('wbcExcludesNrbc', answer)}
-          />
+          <Row role="radiogroup" aria-label={NRBC_QUESTION}>
+            {NRBC_ANSWERS.map((answer) => {
+              const isSelected = answer.value === excludesNrbc;
+              return (
+                <RadioCard
+                  key={answer.label}
+                  isSelected={isSelected}
+                  onPress={() => setValue('wbcExcludesNrbc', answer.value)}
+                >
+                  <Text
+                    variant="detail"
+                    isCentered
+                    isStrong={isSelected}
+                    color={isSelected ? 'accent' : 'primary'}
+                    maxFontSizeMultiplier={1.3}
+                  >
+                    {answer.label}
+                  </Text>
+                </RadioCard>
+              );
+            })}
+          </Row>
         </>
       )}
     </>

@@ -6,22 +6,32 @@ import {
   type Differential,
 } from '@cytally/domain';
 import { StyleSheet, View } from 'react-native';
-import { Card, Text } from '@/components';
+import { Card, Notice, Text } from '@/components';
 import { spacing } from '@/theme';
 import { Figure, FigureRow } from '../Figure';
 import { CellName, TableRow, TableText } from './TableRow';
 
+interface AbsoluteCountsProps {
+  differential: Differential;
+  /** True when the WBC field and its NRBC question are directly above. */
+  hasWbcField: boolean;
+}
+
 /** Renders nothing without a WBC. */
-export function AbsoluteCounts({ differential }: { differential: Differential }) {
+export function AbsoluteCounts({ differential, hasWbcField }: AbsoluteCountsProps) {
   const { wbc, concentrations, rows } = differential;
   if (!wbc) return null;
   const wbcText = formatWbc(wbc.perMicroliter);
   if (!concentrations) {
-    return (
+    return hasWbcField ? (
       <Text variant="caption" color="neutral">
-        WBC {wbcText} ×10⁹/L. Absolute counts appear once it is known whether this WBC includes the
-        NRBC.
+        Absolute counts and the ANC appear once you answer.
       </Text>
+    ) : (
+      <Notice
+        title={`WBC ${wbcText} ×10⁹/L`}
+        message="For absolute counts, open Edit details and say whether this WBC excludes the NRBC."
+      />
     );
   }
 
@@ -51,7 +61,7 @@ export function AbsoluteCounts({ differential }: { differential: Differential })
               testID="corrected-wbc"
               label="Corrected WBC"
               value={formatTwoDecimals(correctedWbc)}
-              caption={`${wbcText} with NRBC`}
+              caption={`${wbcText} before correction`}
             />
           )}
         </FigureRow>
@@ -59,6 +69,7 @@ export function AbsoluteCounts({ differential }: { differential: Differential })
       {rows.map(({ cellCode, count, concentration }) => (
         <TableRow
           key={cellCode}
+          hasSingleValue
           testID={`absolute-row-${cellCode}`}
           name={<CellName cellCode={cellCode} label={CELL_TYPES[cellCode].label} />}
         >

@@ -40,7 +40,7 @@ function CellRow({ row, detail }: { row: DifferentialRow; detail?: string }) {
 
 function GroupRows({ group }: { group: DifferentialGroup }) {
   const label = MARROW_GROUP_LABELS[group.group];
-  const hasShares = group.group !== 'other' && group.count > 0;
+  const hasShares = group.group !== 'other';
   return (
     <>
       <TableRow
@@ -59,7 +59,9 @@ function GroupRows({ group }: { group: DifferentialGroup }) {
         <CellRow
           key={row.cellCode}
           row={row}
-          detail={hasShares ? `${formatPercent(row.groupPercent)} of series` : undefined}
+          detail={
+            hasShares && row.count > 0 ? `${formatPercent(row.groupPercent)} of series` : undefined
+          }
         />
       ))}
     </>
@@ -67,7 +69,7 @@ function GroupRows({ group }: { group: DifferentialGroup }) {
 }
 
 function NrbcRow({ differential: { nrbc, marrow } }: Pick<CountTableProps, 'differential'>) {
-  const detail = marrow ? 'Erythroid series' : `Count ${nrbc.count}, not in total`;
+  const detail = marrow ? 'Erythroid series' : `${nrbc.count} seen, not in total`;
   return (
     <TableRow
       testID="result-row-nrbc"
@@ -93,6 +95,7 @@ export function CountTable({ differential, target }: CountTableProps) {
         : rows.map((row) => <CellRow key={row.cellCode} row={row} />)}
       <TableRow
         variant="subtotal"
+        hasSingleValue
         name={
           <TableText variant="detail" isStrong>
             Total
@@ -115,9 +118,12 @@ export function CountTable({ differential, target }: CountTableProps) {
             />
           }
         >
-          <TableText isStrong isNumeric>
-            {marrow.megakaryocyteCount}
-          </TableText>
+          <Row gap="xs">
+            <TableText isStrong isNumeric>
+              {marrow.megakaryocyteCount}
+            </TableText>
+            <TableText color="neutral">seen</TableText>
+          </Row>
         </TableRow>
       )}
     </Card>

@@ -21,11 +21,19 @@ const STACKING_SCALE = 1.1;
 interface TableRowProps extends ViewProps {
   name: ReactNode;
   variant?: 'header' | 'subtotal' | 'cell';
+  /** One short value fits beside the name at every font scale. */
+  hasSingleValue?: boolean;
 }
 
-export function TableRow({ name, variant = 'cell', children, ...viewProps }: TableRowProps) {
+export function TableRow({
+  name,
+  variant = 'cell',
+  hasSingleValue,
+  children,
+  ...viewProps
+}: TableRowProps) {
   const styles = useThemedStyles();
-  const isStacked = useWindowDimensions().fontScale > STACKING_SCALE;
+  const isStacked = useWindowDimensions().fontScale > STACKING_SCALE && !hasSingleValue;
   return (
     <View accessible style={[styles.row, styles[variant]]} {...viewProps}>
       <View style={[styles.name, isStacked && styles.stackedName]}>{name}</View>
