@@ -23,6 +23,11 @@ const longestCase = buildCaseRecord({
   specimenSource: 'EDTA venous blood, second tube, smear made after six hours.',
   notes: 'Toxic granulation and Döhle bodies. '.repeat(12),
 });
+const unansweredWbcCase = buildCaseRecord({
+  counts: { segmented_neutrophil: 62, lymphocyte: 31, monocyte: 7, nrbc: 12 },
+  identifier: 'H27-20702',
+  wbc: { perMicroliter: 18_000, excludesNrbc: null },
+});
 const cases = [
   marrowCase,
   longestCase,
@@ -49,6 +54,11 @@ export const scenarios: Scenario[] = [
     entries: [['case:99999999999999:damaged', '{']],
   },
   { name: 'setup', url: '/setup' },
+  {
+    name: 'setup-marrow',
+    url: '/setup',
+    prepare: (page) => page.getByTestId('mode-marrow').click(),
+  },
   { name: 'list-empty', url: '/cases' },
   { name: 'list', url: '/cases', device: { cases, drafts } },
   {
@@ -63,6 +73,11 @@ export const scenarios: Scenario[] = [
   },
   { name: 'detail', url: `/cases/${marrowCase.content.id}`, device: { cases } },
   { name: 'detail-longest-text', url: `/cases/${longestCase.content.id}`, device: { cases } },
+  {
+    name: 'detail-nrbc-question',
+    url: `/cases/${unansweredWbcCase.content.id}`,
+    device: { cases: [unansweredWbcCase] },
+  },
   {
     name: 'detail-delete',
     url: `/cases/${marrowCase.content.id}`,

@@ -1,6 +1,7 @@
 import { SPECIMEN_LABELS, type CellCode, type Mode } from '@cytally/domain';
 import { StyleSheet, View } from 'react-native';
 import { CellImage, RadioCard, Text } from '@/components';
+import { useLandscapePhoneLayout } from '@/theme';
 
 interface ModeCardProps {
   mode: Mode;
@@ -22,11 +23,13 @@ const MODE_CARDS: Record<Mode, { cellCodes: [CellCode, CellCode, CellCode]; desc
 
 export function ModeCard({ mode, isSelected, onPress }: ModeCardProps) {
   const { cellCodes, description } = MODE_CARDS[mode];
+  // The smaller size keeps the panel control above the footer.
+  const centerCellSize = useLandscapePhoneLayout() ? 40 : 60;
   return (
     <RadioCard testID={`mode-${mode}`} isSelected={isSelected} onPress={onPress}>
       <View style={styles.cells}>
         {cellCodes.map((cellCode, index) => (
-          <CellImage key={cellCode} cellCode={cellCode} size={index === 1 ? 60 : 38} />
+          <CellImage key={cellCode} cellCode={cellCode} size={index === 1 ? centerCellSize : 38} />
         ))}
       </View>
       <Text isStrong isCentered maxFontSizeMultiplier={1.4}>

@@ -3,8 +3,9 @@ import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useRef } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
-import { Button, Row, Screen, Section, SegmentedControl, TextField } from '@/components';
+import { Button, Columns, Row, Screen, Section, SegmentedControl, TextField } from '@/components';
 import { useSetting, useStores } from '@/stores/store-hooks';
+import { useLandscapePhoneLayout } from '@/theme';
 import { ModeCard } from './ModeCard';
 import { PanelSummary } from './PanelSummary';
 
@@ -25,6 +26,7 @@ export function SetupScreen() {
   const choices = useSetting('lastSetup');
   const { control } = useForm({ defaultValues: { identifier: '' } });
   const identifier = useWatch({ control, name: 'identifier' });
+  const isLandscapePhone = useLandscapePhoneLayout();
   const hasStarted = useRef(false);
   const { mode, bloodPanel, targets } = choices;
   const panel = mode === 'marrow' ? 'marrow' : bloodPanel;
@@ -43,6 +45,7 @@ export function SetupScreen() {
 
   return (
     <Screen
+      isWide={isLandscapePhone}
       header={{
         title: 'New count',
         actions: (
@@ -58,54 +61,63 @@ export function SetupScreen() {
       }}
       footer={<Button testID="start-count" label="Start" onPress={startCount} />}
     >
-      <Section title="Specimen">
-        <Row gap="md" role="radiogroup" aria-label="Specimen">
-          {MODES.map((cardMode) => (
-            <ModeCard
-              key={cardMode}
-              mode={cardMode}
-              isSelected={cardMode === mode}
-              onPress={() => updateChoices({ mode: cardMode })}
+      <Columns
+        isStacked={!isLandscapePhone}
+        first={
+          <Section title="Specimen">
+            <Row gap="md" role="radiogroup" aria-label="Specimen">
+              {MODES.map((cardMode) => (
+                <ModeCard
+                  key={cardMode}
+                  mode={cardMode}
+                  isSelected={cardMode === mode}
+                  onPress={() => updateChoices({ mode: cardMode })}
+                />
+              ))}
+            </Row>
+            {mode === 'blood' && (
+              <SegmentedControl
+                label="Panel"
+                segments={PANEL_SEGMENTS}
+                value={bloodPanel}
+                onChange={(value) => updateChoices({ bloodPanel: value })}
+              />
+            )}
+            <PanelSummary panel={panel} />
+          </Section>
+        }
+        second={
+          <>
+            <Section title="Cells to count">
+              <SegmentedControl
+                label="Cells to count"
+                segments={TARGET_SEGMENTS}
+                value={targets[mode]}
+                onChange={(value) => updateChoices({ targets: { ...targets, [mode]: value } })}
+              />
+            </Section>
+            <Controller
+              control={control}
+              name="identifier"
+              render={({ field }) => (
+                <TextField
+                  testID="identifier-input"
+                  label="Identifier (optional)"
+                  placeholder="Patient or accession ID"
+                  value={field.value}
+                  onChangeText={field.onChange}
+                  maxLength={TEXT_LIMITS.identifier}
+                  hasCharacterCount
+                  autoCapitalize="characters"
+                  autoComplete="off"
+                  autoCorrect={false}
+                  returnKeyType="go"
+                  onSubmitEditing={startCount}
+                />
+              )}
             />
-          ))}
-        </Row>
-        {mode === 'blood' && (
-          <SegmentedControl
-            label="Panel"
-            segments={PANEL_SEGMENTS}
-            value={bloodPanel}
-            onChange={(value) => updateChoices({ bloodPanel: value })}
-          />
-        )}
-        <PanelSummary panel={panel} />
-      </Section>
-      <Section title="Cells to count">
-        <SegmentedControl
-          label="Cells to count"
-          segments={TARGET_SEGMENTS}
-          value={targets[mode]}
-          onChange={(value) => updateChoices({ targets: { ...targets, [mode]: value } })}
-        />
-      </Section>
-      <Controller
-        control={control}
-        name="identifier"
-        render={({ field }) => (
-          <TextField
-            testID="identifier-input"
-            label="Identifier (optional)"
-            placeholder="Patient or accession ID"
-            value={field.value}
-            onChangeText={field.onChange}
-            maxLength={TEXT_LIMITS.identifier}
-            hasCharacterCount
-            autoCapitalize="characters"
-            autoComplete="off"
-            autoCorrect={false}
-            returnKeyType="go"
-            onSubmitEditing={startCount}
-          />
-        )}
+          </>
+        }
       />
     </Screen>
   );

@@ -128,6 +128,15 @@ describe('Case List', () => {
     expect(screen.getByText('No matching cases')).toBeOnTheScreen();
   });
 
+  test('a search without a match points to the drafts that it hides', async () => {
+    const drafts = [buildDraft({ identifier: 'BM-27-0121', counts: { band: 3 } })];
+    await renderApp({ cases: THREE_CASES, drafts, url: '/cases' });
+
+    fireEvent.changeText(screen.getByTestId('case-search'), '0121');
+
+    expect(screen.getByText(/^Only saved cases are searched/)).toBeOnTheScreen();
+  });
+
   test('the mode filter lists one specimen', async () => {
     await renderApp({ cases: THREE_CASES, url: '/cases' });
 
@@ -151,6 +160,29 @@ describe('Case Detail', () => {
     await renderApp({ url: '/cases/unknown' });
 
     expect(screen.getByText('Case not found')).toBeOnTheScreen();
+  });
+
+  test('the notes are shown', async () => {
+    await openCaseDetail({ notes: 'Rouleaux.' });
+
+    expect(screen.getByText('Rouleaux.')).toBeOnTheScreen();
+  });
+
+  test('a WBC without the NRBC answer says where to give it', async () => {
+    await openCaseDetail({
+      counts: { band: 100, nrbc: 12 },
+      wbc: { perMicroliter: 18_000, excludesNrbc: null },
+    });
+
+    expect(screen.getByText(/open Edit details/)).toBeOnTheScreen();
+  });
+
+  test('the delete confirmation names the case', async () => {
+    await openCaseDetail({ identifier: 'H27-20931' });
+
+    await pressButton('Delete case');
+
+    expect(screen.getByText('Delete H27-20931?')).toBeOnTheScreen();
   });
 
   test('the saved version stands while a resumed count is unsaved', async () => {

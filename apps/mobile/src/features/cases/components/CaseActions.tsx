@@ -1,3 +1,4 @@
+import { getCaseLabel } from '@cytally/domain';
 import { router, useNavigation } from 'expo-router';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Play from 'lucide-react-native/icons/play';
@@ -42,7 +43,7 @@ export function CaseActions({ entry }: CaseActionsProps) {
         <ListRow
           icon={Play}
           title="Resume counting"
-          subtitle="Changed counts mark the case as amended"
+          subtitle="A change marks it as amended"
           onPress={resumeCounting}
         />
         <ListRow
@@ -61,7 +62,7 @@ export function CaseActions({ entry }: CaseActionsProps) {
       </ListGroup>
       <ConfirmationSheet
         isVisible={isConfirmingDelete}
-        title="Delete this case?"
+        title={`Delete ${getCaseLabel(savedCase)}?`}
         message={
           record.ownerId === null
             ? 'Its counts and notes will be removed from this device and cannot be recovered.'

@@ -1,25 +1,15 @@
 import { getCaseLabel, getShortCaseId, PANEL_LABELS, type SavedCase } from '@cytally/domain';
 import { View } from 'react-native';
 import { Badge, Card, Divider, formatDateTime, Row, Text } from '@/components';
+import { formatDetails } from './format-details';
 
 interface CaseFactsCardProps {
   savedCase: SavedCase;
 }
 
-function CaseFact({ label, value }: { label: string; value: string }) {
-  if (value === '') return null;
-  return (
-    <View>
-      <Text variant="caption" color="neutral">
-        {label}
-      </Text>
-      <Text selectable>{value}</Text>
-    </View>
-  );
-}
-
 export function CaseFactsCard({ savedCase }: CaseFactsCardProps) {
-  const { specimenSource, notes, amendedAt } = savedCase;
+  const { id, panel, completedAt, specimenSource, amendedAt } = savedCase;
+  const details = [PANEL_LABELS[panel], formatDateTime(completedAt), `ID ${getShortCaseId(id)}`];
   return (
     <Card>
       <View>
@@ -27,8 +17,7 @@ export function CaseFactsCard({ savedCase }: CaseFactsCardProps) {
           {getCaseLabel(savedCase)}
         </Text>
         <Text variant="caption" color="neutral">
-          {PANEL_LABELS[savedCase.panel]} · {formatDateTime(savedCase.completedAt)} · ID{' '}
-          {getShortCaseId(savedCase.id)}
+          {formatDetails(details)}
         </Text>
       </View>
       {amendedAt !== null && (
@@ -36,9 +25,17 @@ export function CaseFactsCard({ savedCase }: CaseFactsCardProps) {
           <Badge tone="warning" label={`Amended ${formatDateTime(amendedAt)}`} />
         </Row>
       )}
-      {specimenSource + notes !== '' && <Divider />}
-      <CaseFact label="Specimen source" value={specimenSource} />
-      <CaseFact label="Morphology notes" value={notes} />
+      {specimenSource !== '' && (
+        <>
+          <Divider />
+          <View>
+            <Text variant="caption" color="neutral">
+              Specimen source
+            </Text>
+            <Text selectable>{specimenSource}</Text>
+          </View>
+        </>
+      )}
     </Card>
   );
 }

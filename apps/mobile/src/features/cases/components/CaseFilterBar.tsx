@@ -11,21 +11,23 @@ import { spacing } from '@/theme';
 
 interface CaseFilterBarProps {
   filter: CaseFilter;
+  /** Puts the filters beside the search field instead of below it. */
+  isSingleRow: boolean;
   onChange: (changes: Partial<CaseFilter>) => void;
 }
 
 const DAY_FIELDS = ['fromDay', 'toDay'] as const;
 const DAY_LABELS = { fromDay: 'From', toDay: 'To' };
 
-export function CaseFilterBar({ filter, onChange }: CaseFilterBarProps) {
+export function CaseFilterBar({ filter, isSingleRow, onChange }: CaseFilterBarProps) {
   const { DatePicker } = useServices();
   const { environment } = useStores();
   const [openField, setOpenField] = useState<(typeof DAY_FIELDS)[number] | null>(null);
   const { fromDay, toDay } = filter;
 
   return (
-    <View style={styles.bar}>
-      <View style={styles.search}>
+    <View style={[styles.bar, isSingleRow && styles.singleRowBar]}>
+      <View style={[styles.search, isSingleRow && styles.singleRowSearch]}>
         <TextField
           testID="case-search"
           label="Search cases"
@@ -55,7 +57,7 @@ export function CaseFilterBar({ filter, onChange }: CaseFilterBarProps) {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
+        contentContainerStyle={[styles.chips, isSingleRow && styles.singleRowChips]}
       >
         {MODES.map((mode) => (
           <Chip
@@ -111,4 +113,7 @@ const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.lg },
   clear: { marginRight: -spacing.sm },
   chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  singleRowBar: { flexDirection: 'row', alignItems: 'center' },
+  singleRowSearch: { width: '55%', paddingRight: 0 },
+  singleRowChips: { paddingLeft: 0 },
 });

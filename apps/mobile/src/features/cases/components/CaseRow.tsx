@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { CellImage, formatRecentDate, ListRow, MODE_ARTWORK } from '@/components';
 import { CaseSyncBadge } from '@/features/sync/components/CaseSyncBadge';
 import type { CaseEntry } from '@/stores/case-store';
+import { formatDetails } from './format-details';
 
 interface CaseRowProps {
   entry: CaseEntry;
@@ -14,14 +15,13 @@ export const CaseRow = memo(function CaseRow({ entry }: CaseRowProps) {
   const details = [
     MODE_LABELS[savedCase.mode],
     formatCellCount(getTotal(savedCase.counts)),
-    // No-break spaces keep the date on one line when the subtitle wraps.
-    formatRecentDate(savedCase.completedAt).replaceAll(' ', '\u00A0'),
+    formatRecentDate(savedCase.completedAt),
   ];
   return (
     <ListRow
       testID="case-row"
       title={getCaseLabel(savedCase)}
-      subtitle={details.join(' · ')}
+      subtitle={formatDetails(details)}
       leading={<CellImage cellCode={MODE_ARTWORK[savedCase.mode]} size={40} />}
       badge={<CaseSyncBadge entry={entry} />}
       onPress={() => router.navigate(`/cases/${savedCase.id}`)}

@@ -12,6 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Card, ConfirmationSheet, IconButton, ProgressBar, Row, Text } from '@/components';
 import { useStores } from '@/stores/store-hooks';
 import { spacing } from '@/theme';
+import { formatDetails } from './format-details';
 
 interface DraftCardProps {
   draft: Draft;
@@ -33,16 +34,13 @@ export function DraftCard({ draft }: DraftCardProps) {
   const progress = formatProgress(total, draft.target);
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row gap="xs">
         <View style={styles.texts}>
-          <Text variant="caption" color="neutral">
+          <Text variant="caption" color="neutral" maxFontSizeMultiplier={1.3}>
             {getDraftStatus(draft)}
           </Text>
           <Text isStrong>{label || PANEL_LABELS[draft.panel]}</Text>
-          <Text variant="caption" color="neutral" isNumeric>
-            {label ? `${PANEL_LABELS[draft.panel]} · ${progress}` : progress}
-          </Text>
         </View>
         <IconButton
           icon={Trash2}
@@ -62,7 +60,12 @@ export function DraftCard({ draft }: DraftCardProps) {
           }
         />
       </Row>
-      {draft.target !== null && <ProgressBar label={progress} value={total} max={draft.target} />}
+      <View style={styles.progress}>
+        <Text variant="caption" color="neutral" isNumeric>
+          {formatDetails(label ? [PANEL_LABELS[draft.panel], progress] : [progress])}
+        </Text>
+        {draft.target !== null && <ProgressBar label={progress} value={total} max={draft.target} />}
+      </View>
       <ConfirmationSheet
         isVisible={isConfirmingDiscard}
         title={draft.base ? 'Discard these changes?' : 'Discard this count?'}
@@ -81,6 +84,8 @@ export function DraftCard({ draft }: DraftCardProps) {
 }
 
 const styles = StyleSheet.create({
+  card: { gap: spacing.xs },
   texts: { flex: 1 },
+  progress: { gap: spacing.sm },
   resume: { paddingHorizontal: spacing.md },
 });

@@ -11,7 +11,7 @@ export function NoCasesState({ action }: NoCasesStateProps) {
     <EmptyState
       icon={Microscope}
       title="No cases yet — start a count"
-      message="Count by touch, key or voice. Saved cases appear here, also offline."
+      message="Count by touch, key or voice. Saved cases appear here, even offline."
       action={action}
     />
   );

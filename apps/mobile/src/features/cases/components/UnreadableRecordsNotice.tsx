@@ -16,7 +16,7 @@ export function UnreadableRecordsNotice() {
           ? '1 stored record cannot be opened'
           : `${recordCount} stored records cannot be opened`
       }
-      message="Nothing was changed or deleted, and everything else is here. If a newer version of Cytally saved it, update the app."
+      message={`Nothing was changed or deleted, and everything else is here. If a newer version of Cytally saved ${recordCount === 1 ? 'it' : 'them'}, update the app.`}
     />
   );
 }

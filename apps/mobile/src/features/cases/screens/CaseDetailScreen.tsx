@@ -16,6 +16,7 @@ import { useStores } from '@/stores/store-hooks';
 import { useOpenDrafts } from '@/stores/use-open-drafts';
 import { CaseActions } from '../components/CaseActions';
 import { CaseFactsCard } from '../components/CaseFactsCard';
+import { CaseNotesCard } from '../components/CaseNotesCard';
 import { DraftCard } from '../components/DraftCard';
 
 const TITLE = 'Case';
@@ -77,6 +78,7 @@ function CaseDetail({ entry }: { entry: CaseEntry }) {
           <>
             <CaseFactsCard savedCase={savedCase} />
             <ResultSummary differential={differential} target={savedCase.target} />
+            <CaseNotesCard notes={savedCase.notes} />
           </>
         }
         second={

@@ -12,7 +12,7 @@ import { useSyncRefreshControl } from '@/features/sync/use-sync-now';
 import type { CaseEntry } from '@/stores/case-store';
 import { useCases } from '@/stores/store-hooks';
 import { useOpenDrafts } from '@/stores/use-open-drafts';
-import { spacing } from '@/theme';
+import { spacing, useLandscapePhoneLayout } from '@/theme';
 import { CaseFilterBar } from '../components/CaseFilterBar';
 import { CaseListItem } from '../components/CaseListItem';
 import { DraftCard } from '../components/DraftCard';
@@ -34,6 +34,7 @@ export function CaseListScreen() {
   const isFullyLoaded = useCases((state) => state.isFullyLoaded);
   const drafts = useOpenDrafts();
   const refreshControl = useSyncRefreshControl();
+  const isLandscapePhone = useLandscapePhoneLayout();
   const listRef = useRef<FlashListRef<CaseEntry>>(null);
   const [filter, setFilter] = useState(EMPTY_CASE_FILTER);
   const matches = useMemo(() => filterCases(entries, filter), [entries, filter]);
@@ -65,7 +66,11 @@ export function CaseListScreen() {
         icon={SearchX}
         cellCode="band"
         title="No matching cases"
-        message="Try fewer characters, another specimen or a wider date range."
+        message={
+          drafts.length > 0
+            ? 'Only saved cases are searched. Clear the search and filters to see unsaved counts.'
+            : 'Try fewer characters, another specimen or a wider date range.'
+        }
         action={
           <Button
             label="Clear search and filters"
@@ -84,9 +89,12 @@ export function CaseListScreen() {
   return (
     <Screen
       header={{ title: 'Cases', actions: entries.length > 0 && exportButton }}
+      isWide={isLandscapePhone}
       isScrollable={false}
     >
-      {entries.length > 0 && <CaseFilterBar filter={filter} onChange={updateFilter} />}
+      {entries.length > 0 && (
+        <CaseFilterBar filter={filter} isSingleRow={isLandscapePhone} onChange={updateFilter} />
+      )}
       <FlashList
         ref={listRef}
         data={rows}
