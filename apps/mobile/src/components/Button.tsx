@@ -37,13 +37,21 @@ export function Button({
 }: ButtonProps) {
   const styles = useThemedStyles();
   const { contentColors } = useTheme();
-  const color = LABEL_COLORS[variant];
+  // Dimming would leave the primary button's dark label illegible in the dark theme.
+  const isInset = variant === 'primary' && disabled && !isBusy;
+  const color = isInset ? 'neutral' : LABEL_COLORS[variant];
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
-      style={[styles.button, !isCompact && styles.fullHeight, styles[variant], style]}
+      isDimmed={Boolean(disabled) && !isBusy && !isInset}
+      style={[
+        styles.button,
+        !isCompact && styles.fullHeight,
+        styles[isInset ? 'inset' : variant],
+        style,
+      ]}
       {...touchableProps}
     >
       {isBusy && <ActivityIndicator aria-hidden color={contentColors[color]} />}
@@ -74,6 +82,7 @@ const useThemedStyles = createThemedStyles(({ colors, tints }) => ({
   fullHeight: { minHeight: sizes.control },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.accent },
+  inset: { backgroundColor: colors.inset, borderWidth: 1, borderColor: colors.hairline },
   tonal: { backgroundColor: tints.accent },
   outline: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.hairline },
   plain: { paddingHorizontal: spacing.sm },

@@ -1,7 +1,7 @@
 import type { CellCode } from '@cytally/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createThemedStyles, radii, spacing, useLandscapePhoneLayout } from '@/theme';
 import { CellImage } from './CellImage';
 import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
@@ -24,9 +24,10 @@ export function EmptyState({
   action,
 }: EmptyStateProps) {
   const styles = useThemedStyles();
+  const isSideBySide = useLandscapePhoneLayout();
   return (
-    <View style={styles.container}>
-      <View style={styles.illustration}>
+    <View style={[styles.container, isSideBySide && styles.sideBySide]}>
+      <View>
         <View style={styles.field}>
           <CellImage cellCode={cellCode} size={68} style={styles.mainCell} />
           <CellImage cellCode="lymphocyte" size={50} style={styles.upperCell} />
@@ -36,13 +37,15 @@ export function EmptyState({
           <Icon glyph={icon} color="neutral" />
         </View>
       </View>
-      <Text role="heading" variant="heading" isCentered>
-        {title}
-      </Text>
-      <Text variant="detail" color="neutral" isCentered style={styles.message}>
-        {message}
-      </Text>
-      {action && <View style={styles.action}>{action}</View>}
+      <View style={styles.texts}>
+        <Text role="heading" variant="heading" isCentered>
+          {title}
+        </Text>
+        <Text variant="detail" color="neutral" isCentered style={styles.message}>
+          {message}
+        </Text>
+        {action && <View style={styles.action}>{action}</View>}
+      </View>
     </View>
   );
 }
@@ -59,10 +62,11 @@ const useThemedStyles = createThemedStyles(({ colors }) => {
       flexGrow: 1,
       alignItems: 'center',
       justifyContent: 'center',
-      gap: spacing.sm,
+      gap: spacing.lg,
       padding: spacing.lg,
     },
-    illustration: { marginBottom: spacing.sm },
+    sideBySide: { flexDirection: 'row', gap: spacing.xl, paddingVertical: 0 },
+    texts: { flexShrink: 1, maxWidth: '100%', alignItems: 'center', gap: spacing.sm },
     field: { ...circle, width: 128, height: 128, overflow: 'hidden' },
     mainCell: { position: 'absolute', left: 14, top: 20 },
     upperCell: { position: 'absolute', left: 76, top: 16 },

@@ -30,10 +30,12 @@ export function ListRow({
   leading,
   badge,
   trailing,
-  color,
+  color: enabledColor,
   hasChevron = true,
   ...touchableProps
 }: ListRowProps) {
+  const { disabled } = touchableProps;
+  const color = disabled ? 'neutral' : enabledColor;
   const content = (
     <>
       {icon ? <Icon glyph={icon} size={24} color={color} /> : leading}
@@ -61,9 +63,10 @@ export function ListRow({
     );
   }
   return (
-    <Touchable style={styles.row} {...touchableProps}>
+    // The subtitle of a disabled row gives the reason, so the row is not dimmed.
+    <Touchable isDimmed={false} style={styles.row} {...touchableProps}>
       {content}
-      {hasChevron && <Icon glyph={ChevronRight} color="neutral" />}
+      {hasChevron && !disabled && <Icon glyph={ChevronRight} color="neutral" />}
     </Touchable>
   );
 }

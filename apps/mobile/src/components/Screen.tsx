@@ -71,11 +71,15 @@ const useThemedStyles = createThemedStyles(({ colors }) => ({
   column: { width: '100%', maxWidth: sizes.formWidth, alignSelf: 'center' },
   wideColumn: { maxWidth: sizes.contentWidth },
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
-  footerBackground: { backgroundColor: colors.background },
+  footerBackground: {
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.background,
+  },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.md,
     paddingBottom: spacing.md,
   },
 }));

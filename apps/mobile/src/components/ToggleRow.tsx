@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { Switch, View } from 'react-native';
-import { createThemedStyles, radii, useTheme } from '@/theme';
+import { createThemedStyles, opacities, radii, useTheme } from '@/theme';
 import { Icon, type IconGlyph } from './Icon';
 import { ListRow } from './ListRow';
 
@@ -20,12 +20,12 @@ export function ToggleRow({ control, isOn, onToggle, ...rowProps }: ToggleRowPro
   const styles = useThemedStyles();
   const { name, colors, contentColors } = useTheme();
   const checkbox = (
-    <View style={[styles.checkbox, isOn && styles.checked]}>
+    <View style={[styles.checkbox, isOn && styles.checked, rowProps.disabled && styles.dimmed]}>
       {isOn && <Icon glyph={Check} size={16} color="onAccent" />}
     </View>
   );
   const switchIndicator = (
-    <View aria-hidden style={styles.indicator}>
+    <View aria-hidden style={[styles.indicator, rowProps.disabled && styles.dimmed]}>
       <Switch
         value={isOn}
         trackColor={{ false: colors.fieldOutline, true: colors.accent }}
@@ -57,5 +57,6 @@ const useThemedStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.fieldOutline,
   },
   checked: { backgroundColor: colors.accent, borderColor: colors.accent },
+  dimmed: { opacity: opacities.disabled },
   indicator: { pointerEvents: 'none' },
 }));

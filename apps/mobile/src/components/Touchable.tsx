@@ -4,10 +4,17 @@ import { createThemedStyles, opacities, sizes } from '@/theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onFocus' | 'onBlur'> {
   style?: StyleProp<ViewStyle>;
+  /** Defaults to `disabled`. False for a control whose text has to stay readable. */
+  isDimmed?: boolean;
 }
 
 /** The base of every control: the minimum touch target, and the pressed, focused and disabled looks. */
-export function Touchable({ style, disabled, ...pressableProps }: TouchableProps) {
+export function Touchable({
+  style,
+  disabled,
+  isDimmed = Boolean(disabled),
+  ...pressableProps
+}: TouchableProps) {
   const styles = useThemedStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -22,7 +29,7 @@ export function Touchable({ style, disabled, ...pressableProps }: TouchableProps
         style,
         pressed && styles.pressed,
         isFocused && !disabled && styles.focused,
-        disabled && !pressableProps['aria-busy'] && styles.disabled,
+        isDimmed && styles.dimmed,
       ]}
     />
   );
@@ -38,5 +45,5 @@ const useThemedStyles = createThemedStyles(({ contentColors }) => ({
     outlineWidth: 2,
     outlineOffset: -2,
   },
-  disabled: { opacity: opacities.disabled },
+  dimmed: { opacity: opacities.disabled },
 }));

@@ -1,9 +1,9 @@
 import dayjs from 'dayjs';
 
-/** Such as "8 Jan", with the year when it is not the current one. */
+/** Such as "8 Jan", with the year when it is not the current one. Its spaces do not break. */
 export function formatDay(timestamp: number): string {
   const date = dayjs(timestamp);
-  return date.format(date.isSame(dayjs(), 'year') ? 'D MMM' : 'D MMM YYYY');
+  return date.format(date.isSame(dayjs(), 'year') ? 'D\u00A0MMM' : 'D\u00A0MMM\u00A0YYYY');
 }
 
 /** The time for today, "Yesterday", or the day. */
