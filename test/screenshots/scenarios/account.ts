@@ -138,6 +138,7 @@ export const scenarios: Scenario[] = [
     device: signedInDevice,
     prepare: (page) => page.getByText('Request account deletion').scrollIntoViewIfNeeded(),
   },
+  createSheetScenario('add-cases', 'Add cases to your account', 'Choose cases to upload'),
   createSheetScenario('sign-out', 'Sign out', 'Sign out?'),
   createSheetScenario('clear-local-data', 'Clear local data', 'Clear local data?'),
   createSheetScenario('delete', 'Request account deletion', 'Delete your account?'),

@@ -2,6 +2,7 @@ import { formatInteger, getCaseLabel, MODE_LABELS } from '@cytally/domain';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, formatDateTime, ListGroup, Row, Sheet, Text, ToggleRow } from '@/components';
+import { spacing } from '@/theme';
 import { useUnownedEntries } from './unowned-cases';
 
 interface CaseSelectionSheetProps {
@@ -31,8 +32,7 @@ export function CaseSelectionSheet({
   return (
     <Sheet title="Choose cases to upload" {...sheetProps}>
       <Text color="neutral">
-        Leave out any that are a colleague’s. They stay on this device, and you can add them later
-        in Settings.
+        Leave out any that are a colleague’s. They stay on this device, and you can add them later.
       </Text>
       <Row>
         <Text variant="detail" isStrong isNumeric style={styles.count}>
@@ -42,6 +42,7 @@ export function CaseSelectionSheet({
           label={areAllSelected ? 'Select none' : 'Select all'}
           variant="plain"
           isCompact
+          style={styles.selectAll}
           onPress={() => onChange(areAllSelected ? [] : cases.map(({ id }) => id))}
         />
       </Row>
@@ -71,4 +72,6 @@ export function CaseSelectionSheet({
 
 const styles = StyleSheet.create({
   count: { flex: 1 },
+  // The label lines up with the edge of the list.
+  selectAll: { marginRight: -spacing.sm },
 });

@@ -1,6 +1,7 @@
 import { formatCaseCount } from '@cytally/domain';
 import { useState } from 'react';
-import { Button, useToast } from '@/components';
+import { StyleSheet } from 'react-native';
+import { Button, Row, useToast } from '@/components';
 import { useSyncEngine } from '@/features/sync/sync-context';
 import { useUser } from '@/stores/store-hooks';
 import { CaseSelectionSheet } from '../CaseSelectionSheet';
@@ -33,15 +34,20 @@ export function AddCasesSheet({ isVisible, onClose }: AccountSheetProps) {
       onChange={setSelectedIds}
       onDismiss={closeSheet}
       actions={
-        <>
+        <Row isWrapping>
+          <Button label="Cancel" variant="outline" style={styles.action} onPress={closeSheet} />
           <Button
             label={selectedIds.length === 0 ? 'Add cases' : `Add ${selection}`}
             disabled={selectedIds.length === 0}
+            style={styles.action}
             onPress={addCases}
           />
-          <Button label="Cancel" variant="outline" onPress={closeSheet} />
-        </>
+        </Row>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+});

@@ -55,14 +55,14 @@ export function DeleteAccountSheet({ isVisible, onClose }: AccountSheetProps) {
       onCancel={closeSheet}
     >
       {renderNotice()}
-      <Notice tone="warning" message="You lose all your credits, including purchased ones." />
+      <Notice tone="warning" message="You lose all your credits, even purchased ones." />
       {user && <UncreditedPurchaseWarning userId={user.id} />}
       <Text variant="caption" color="neutral">
         Cases on this device stay, visible to anyone who uses it, until you clear local data.
       </Text>
       <Text variant="caption" color="neutral">
-        So that free credits aren’t granted twice, we keep a one-way code of your address until the
-        month ends, 30 days at most. Purchases leave a code that names nobody.
+        So that nothing is credited twice, we keep a one-way code of your address until the month
+        ends (30 days at most), and an anonymous code of each purchase.
       </Text>
     </ConfirmationSheet>
   );

@@ -100,7 +100,7 @@ export function CodeStep({ flow }: CodeStepProps) {
         />
         {remainingSeconds > 0 && (
           <Text variant="detail" color="neutral" isNumeric style={styles.countdown}>
-            New code in {formatDelay(remainingSeconds)}
+            Resend in {formatDelay(remainingSeconds)}
           </Text>
         )}
         {remainingSeconds === 0 && !needsNewCode && (

@@ -24,8 +24,8 @@ const LINK_COPY = {
 
 const EMAIL_COPY = {
   icon: MonitorSmartphone,
-  title: 'Your cases, on every device',
-  message: 'Sync cases and use AI insights. Your first sign-in creates a free account.',
+  title: 'Keep your cases in sync',
+  message: 'An account also lets you use AI insights. Your first sign-in creates one for free.',
   hint: `We’ll send a ${SIGN_IN_CODE_LENGTH}-digit code. There is no password.`,
 };
 
@@ -39,6 +39,7 @@ export function EmailStep({ flow }: EmailStepProps) {
   const copy = step === 'link' ? LINK_COPY : EMAIL_COPY;
   const submitEmail = step === 'link' ? flow.continueWithoutSending : flow.sendCode;
   const sendLabel = isSending ? 'Sending…' : 'Send code';
+  const isRateLimited = problem?.reason === 'rate_limited' && remainingSeconds > 0;
 
   return (
     <SignInLayout
@@ -51,27 +52,20 @@ export function EmailStep({ flow }: EmailStepProps) {
         </>
       }
       footer={
-        <Button
-          testID="send-code"
-          label={step === 'link' ? 'Sign in' : sendLabel}
-          isBusy={isSending}
-          disabled={!isOnline || remainingSeconds > 0}
-          onPress={submitEmail}
-        />
+        isRateLimited ? (
+          <Button label="I have a code" onPress={flow.continueWithoutSending} />
+        ) : (
+          <Button
+            testID="send-code"
+            label={step === 'link' ? 'Sign in' : sendLabel}
+            isBusy={isSending}
+            disabled={!isOnline || remainingSeconds > 0}
+            onPress={submitEmail}
+          />
+        )
       }
     >
-      <SignInNotice
-        problem={problem}
-        remainingSeconds={remainingSeconds}
-        rateLimitAction={
-          <Button
-            label="I have a code"
-            variant="outline"
-            isCompact
-            onPress={flow.continueWithoutSending}
-          />
-        }
-      />
+      <SignInNotice problem={problem} remainingSeconds={remainingSeconds} />
       <TextField
         testID="email-input"
         label="E-mail address"

@@ -1,5 +1,4 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactNode } from 'react';
 import { Notice, useAnnouncement, type NoticeProps } from '@/components';
 import { useIsOnline } from '@/stores/use-is-online';
 import { formatDelay } from './countdown';
@@ -9,8 +8,6 @@ interface SignInNoticeProps {
   problem: SignInProblem | null;
   /** Until the next code can be requested. */
   remainingSeconds: number;
-  /** Offered with the rate limit's notice. */
-  rateLimitAction?: ReactNode;
 }
 
 const OFFLINE_NOTICE: NoticeProps = {
@@ -20,11 +17,7 @@ const OFFLINE_NOTICE: NoticeProps = {
   message: 'Sign-in needs a connection. You can keep counting and saving on this device.',
 };
 
-function getProblemNotice({
-  problem,
-  remainingSeconds,
-  rateLimitAction,
-}: SignInNoticeProps): NoticeProps | null {
+function getProblemNotice({ problem, remainingSeconds }: SignInNoticeProps): NoticeProps | null {
   switch (problem?.reason) {
     case 'unreachable':
       return {
@@ -47,7 +40,6 @@ function getProblemNotice({
         tone: 'warning',
         title: 'Too many codes requested',
         message: `Use the code in the latest e-mail, or ask for a new one in ${formatDelay(remainingSeconds)}.`,
-        actions: rateLimitAction,
       };
     default:
       return null;

@@ -47,7 +47,7 @@ export function SignInSteps({ auth, session, linkCode }: SignInStepsProps) {
           icon={UserCheck}
           title="You’re signed in"
           message={`This device uses ${formatEmail(user.email)}. To use another account, sign out in Settings.`}
-          action={<Button label="Done" variant="tonal" onPress={navigateBack} />}
+          action={<Button label="Done" onPress={navigateBack} />}
         />
       </Screen>
     );
