@@ -47,7 +47,10 @@ const entries = [
     notes: 'Rouleaux. Reviewed with the consultant.',
     wbc: { perMicroliter: 11_200, excludesNrbc: null },
   }),
-  buildVersionEntry(deleted, { identifier: 'H27-20033', notes: 'Smudge cells present.' }),
+  buildVersionEntry(deleted, {
+    identifier: 'H27-20033',
+    notes: 'Smudge cells present. Small mature lymphocytes with clumped chromatin.',
+  }),
 ];
 
 const waitForText = (page: Page, text: string) => page.getByText(text).last().waitFor();
@@ -57,9 +60,11 @@ function createOfflineScenario(name: string, url: string, expectedText: string):
   return { name, url, device, entries, beforeOpen: reportOffline, prepare };
 }
 
+const REFUSED_CASE_ID = '5f3a9c21';
+
 /** The rules deny this case, since its mode is not its panel's. */
 async function openWithRefusedCase(page: Page, url: string) {
-  const fields = { id: 'refused', identifier: 'H27-21006', mode: 'marrow' } as const;
+  const fields = { id: REFUSED_CASE_ID, identifier: 'H27-21006', mode: 'marrow' } as const;
   await openSignedInApp(page, {
     url,
     async device({ id }) {
@@ -99,5 +104,8 @@ export const scenarios: Scenario[] = [
       await waitForText(page, 'could not be downloaded');
     },
   },
-  { name: 'refused-case', launch: (page) => openWithRefusedCase(page, '/cases/refused') },
+  {
+    name: 'refused-case',
+    launch: (page) => openWithRefusedCase(page, `/cases/${REFUSED_CASE_ID}`),
+  },
 ];

@@ -80,6 +80,6 @@ export function getSyncSummary(facts: SyncFacts): SyncSummary {
     phase: 'synced',
     label: 'Synced',
     title: 'Everything is synced',
-    message: 'Your saved cases are in your account. Counts in progress stay on this device.',
+    message: 'The cases in your account are up to date. Counts in progress stay on this device.',
   };
 }

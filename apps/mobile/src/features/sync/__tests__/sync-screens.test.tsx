@@ -104,12 +104,26 @@ test('a case that was left out at sign-in can be added to the account', async ()
   expect(listServerNotes(services)).toEqual(['Left out']);
 });
 
+test('Sync counts the cases that are not in the account, and leads to Settings', async () => {
+  const cases = [buildCaseRecord(), buildOwnedRecord(user.id, 'synced')];
+  await renderApp({ user, cases, url: '/sync' });
+
+  await pressButton(/1 case only on this device/);
+
+  expect(screen).toHavePathname('/settings');
+});
+
 describe('a conflict', () => {
   test('the comparison shows both versions', async () => {
     await openConflict();
     expect(
       screen.getByLabelText('Morphology notes. Current: Theirs. Copy: Mine'),
     ).toBeOnTheScreen();
+  });
+
+  test('the comparison shows the time of each version with seconds', async () => {
+    await openConflict();
+    expect(screen.getAllByText(/, \d\d:\d\d:\d\d$/)).toHaveLength(2);
   });
 
   test('keeping both clears the mark', async () => {

@@ -24,7 +24,7 @@ export function CaseSyncBadge({ entry: { record, savedCase } }: CaseSyncBadgePro
       <Badge label="Pending" tone="warning" />
     );
   }
-  if (record.syncState === 'synced') return <Badge label="Synced" />;
+  if (record.syncState === 'synced') return <Badge label="Synced" tone="success" />;
   // While nobody is signed in, every visible case is on this device only, and the pill says so.
   return isSignedIn ? <Badge label="Device only" /> : null;
 }

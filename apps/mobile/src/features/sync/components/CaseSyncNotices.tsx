@@ -1,6 +1,6 @@
 import { getVersionExpiry, type OverwrittenVersion } from '@cytally/domain';
 import { router } from 'expo-router';
-import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
+import Files from 'lucide-react-native/icons/files';
 import History from 'lucide-react-native/icons/history';
 import { Button, formatDateTime, formatDay, Notice } from '@/components';
 import type { CaseEntry } from '@/stores/case-store';
@@ -32,7 +32,7 @@ function ConflictNotice({ title, copyId }: { title: string; copyId: string }) {
   return (
     <Notice
       tone="warning"
-      icon={GitCompareArrows}
+      icon={Files}
       title={title}
       message="Two devices changed the case within a minute. The earlier change was kept as a copy."
       actions={

@@ -24,7 +24,7 @@ export function LocalCaseNotice({ caseId, user }: LocalCaseNoticeProps) {
       <Notice
         icon={PHASE_APPEARANCES.local.icon}
         title="On this device only"
-        message="This case is in no account, so anyone who uses this device can see it."
+        message="This case is not in your account, so anyone who uses this device can see it."
         actions={
           <Button
             label="Add to my account"

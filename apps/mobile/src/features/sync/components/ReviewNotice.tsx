@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
+import Files from 'lucide-react-native/icons/files';
 import { Button, Notice } from '@/components';
 import { useConflictCopies, useOverwrittenVersions } from '../use-review-items';
 
@@ -12,7 +12,7 @@ export function ReviewNotice() {
   return (
     <Notice
       tone="warning"
-      icon={GitCompareArrows}
+      icon={Files}
       title={editCount === 1 ? 'An edit was replaced' : `${editCount} edits were replaced`}
       message="Two devices changed the same case. Nothing was lost."
       actions={

@@ -1,6 +1,6 @@
 import { getCaseLabel, getVersionExpiry } from '@cytally/domain';
 import { router } from 'expo-router';
-import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
+import Files from 'lucide-react-native/icons/files';
 import History from 'lucide-react-native/icons/history';
 import { formatDateTime, formatDay, ListGroup, ListRow, Section } from '@/components';
 import { useConflictCopies, useOverwrittenVersions } from '../use-review-items';
@@ -17,7 +17,7 @@ export function ReviewSection() {
         {copies.map(({ savedCase }) => (
           <ListRow
             key={savedCase.id}
-            icon={GitCompareArrows}
+            icon={Files}
             title={getCaseLabel(savedCase)}
             subtitle={`Conflict copy of ${formatDateTime(savedCase.updatedAt)}`}
             onPress={() => router.navigate(`/cases/${savedCase.id}/conflict`)}

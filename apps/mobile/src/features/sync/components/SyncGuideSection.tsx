@@ -1,5 +1,5 @@
 import { VERSION_RETENTION_DAYS } from '@cytally/domain';
-import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
+import Files from 'lucide-react-native/icons/files';
 import Lock from 'lucide-react-native/icons/lock';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { ListGroup, ListRow, Section } from '@/components';
@@ -14,7 +14,7 @@ export function SyncGuideSection() {
           subtitle="Counting and saving never wait for a connection."
         />
         <ListRow
-          icon={GitCompareArrows}
+          icon={Files}
           title="The later edit wins"
           subtitle={`If two devices change one case, the other edit is kept as a copy, or can be restored for ${VERSION_RETENTION_DAYS} days.`}
         />

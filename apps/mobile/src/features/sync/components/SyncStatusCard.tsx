@@ -18,7 +18,7 @@ function SignInButton() {
   if (!useServices().backend) {
     return (
       <Text variant="caption" color="neutral">
-        Sign-in is not set up in this build of Cytally.
+        Sign-in is not set up in this copy of Cytally.
       </Text>
     );
   }

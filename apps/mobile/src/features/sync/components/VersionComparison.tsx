@@ -1,6 +1,7 @@
 import { getCaseLabel, type SavedCase } from '@cytally/domain';
+import dayjs from 'dayjs';
 import { View } from 'react-native';
-import { formatDateTime, ListGroup, Text } from '@/components';
+import { ListGroup, Text } from '@/components';
 import { createThemedStyles, spacing } from '@/theme';
 import { listComparisonRows } from '../comparison-rows';
 
@@ -12,7 +13,15 @@ interface VersionComparisonProps {
   explanation: string;
 }
 
-/** Two versions of a case side by side, in the fields where they differ. */
+/** Includes seconds, because the versions of a conflict are less than a minute apart. */
+function formatEditTime(timestamp: number): string {
+  return dayjs(timestamp).format('D MMM YYYY, HH:mm:ss');
+}
+
+/**
+ * Two versions of a case side by side, in the fields where they differ. Without `current`, each
+ * value of `other` is beside its label.
+ */
 export function VersionComparison({
   current,
   other,
@@ -42,7 +51,7 @@ export function VersionComparison({
             <View key={title} accessible style={styles.column}>
               <Text isStrong>{title}</Text>
               <Text variant="caption" color="neutral" isNumeric>
-                {formatDateTime(savedCase.updatedAt)}
+                {formatEditTime(savedCase.updatedAt)}
               </Text>
             </View>
           ))}
@@ -55,18 +64,18 @@ export function VersionComparison({
               label,
               ...columns.map(({ title }, index) => `${title}: ${values[index] ?? 'empty'}`),
             ].join('. ')}
-            style={styles.row}
+            style={[styles.row, !current && styles.inlineRow]}
           >
             <Text variant="caption" color="neutral" isStrong>
               {label}
             </Text>
-            <View style={styles.columns}>
+            <View style={current ? styles.columns : styles.inlineValue}>
               {values.map((value, index) => (
                 <Text
                   key={index}
                   variant="detail"
                   color={value === null ? 'neutral' : 'primary'}
-                  style={styles.column}
+                  style={current && styles.column}
                 >
                   {value ?? 'Empty'}
                 </Text>
@@ -87,9 +96,18 @@ export function VersionComparison({
 }
 
 const useThemedStyles = createThemedStyles(({ colors }) => ({
-  introduction: { gap: spacing.xs },
+  // The heading lines up with the title of a Section in the next column.
+  introduction: { gap: spacing.xs, marginTop: spacing.sm },
   header: { backgroundColor: colors.inset },
   row: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  // A long value wraps below its label, at full width.
+  inlineRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.lg,
+  },
+  inlineValue: { maxWidth: '100%' },
   columns: { flexDirection: 'row', gap: spacing.lg },
   column: { flex: 1 },
 }));

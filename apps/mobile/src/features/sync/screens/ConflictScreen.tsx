@@ -6,6 +6,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import {
   Button,
+  Columns,
   ConfirmationSheet,
   EmptyState,
   ListGroup,
@@ -59,50 +60,57 @@ function ConflictResolution({ copy, originalId }: { copy: CaseEntry; originalId:
     void applyConflictCopy(stores, copy, target);
   }
 
+  const comparison = (
+    <VersionComparison
+      current={original?.savedCase}
+      other={copy.savedCase}
+      otherTitle="Copy"
+      explanation={
+        original
+          ? 'Two devices changed this case within a minute. The earlier change was kept as a copy. Compare them, then choose what to keep.'
+          : 'The case has been deleted. This change to it was kept as a copy.'
+      }
+    />
+  );
+
+  const choices = (
+    <Section title="Choose what to keep">
+      <ListGroup>
+        <ListRow
+          icon={CopyPlus}
+          title={original ? 'Keep both' : 'Keep the copy'}
+          subtitle="The copy becomes a case of its own."
+          hasChevron={false}
+          disabled={isBlocked}
+          onPress={keepCopy}
+        />
+        {original && (
+          <ListRow
+            icon={Replace}
+            title="Use the copy"
+            subtitle="It replaces the current version, which you can restore for 30 days."
+            hasChevron={false}
+            disabled={isBlocked}
+            onPress={() => applyCopy(original)}
+          />
+        )}
+        <ListRow
+          icon={Trash2}
+          color="error"
+          title="Delete the copy"
+          subtitle={original && 'The current version stays as it is.'}
+          hasChevron={false}
+          disabled={isBlocked}
+          onPress={() => setIsConfirmingDeletion(true)}
+        />
+      </ListGroup>
+    </Section>
+  );
+
   return (
-    <Screen header={{ title: TITLE }}>
+    <Screen header={{ title: TITLE }} isWide>
       {isBlocked && <UnsavedChangesNotice />}
-      <VersionComparison
-        current={original?.savedCase}
-        other={copy.savedCase}
-        otherTitle="Copy"
-        explanation={
-          original
-            ? 'Two devices changed this case within a minute. The later change is current, and the earlier one was kept as a copy.'
-            : 'The case has been deleted. This change to it was kept as a copy.'
-        }
-      />
-      <Section title="Choose what to keep">
-        <ListGroup>
-          <ListRow
-            icon={CopyPlus}
-            title={original ? 'Keep both' : 'Keep the copy'}
-            subtitle="The copy becomes a case of its own."
-            hasChevron={false}
-            disabled={isBlocked}
-            onPress={keepCopy}
-          />
-          {original && (
-            <ListRow
-              icon={Replace}
-              title="Use the copy"
-              subtitle="It replaces the current version, which you can restore for 30 days."
-              hasChevron={false}
-              disabled={isBlocked}
-              onPress={() => applyCopy(original)}
-            />
-          )}
-          <ListRow
-            icon={Trash2}
-            color="error"
-            title="Delete the copy"
-            subtitle={original && 'The current version stays as it is.'}
-            hasChevron={false}
-            disabled={isBlocked}
-            onPress={() => setIsConfirmingDeletion(true)}
-          />
-        </ListGroup>
-      </Section>
+      <Columns first={comparison} second={choices} />
       <ConfirmationSheet
         isVisible={isConfirmingDeletion}
         isDestructive

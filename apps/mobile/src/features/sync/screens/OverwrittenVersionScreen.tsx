@@ -62,7 +62,7 @@ function VersionReview({ version }: { version: OverwrittenVersion }) {
       }}
       footer={
         <Button
-          label="Restore replaced version"
+          label={current ? 'Restore replaced version' : 'Restore case'}
           icon={History}
           disabled={isBlocked}
           onPress={handleRestore}
@@ -73,10 +73,10 @@ function VersionReview({ version }: { version: OverwrittenVersion }) {
       <VersionComparison
         current={current}
         other={version.savedCase}
-        otherTitle="Replaced"
+        otherTitle={current ? 'Replaced' : 'Saved'}
         explanation={
           current
-            ? `The replaced version stays on this device until ${expiryDay}. If you restore it, the current one is kept in its place.`
+            ? `The replaced version stays on this device until ${expiryDay}. If you restore it, you can still go back to the current one.`
             : `The case has been deleted. This version of it stays on this device until ${expiryDay}.`
         }
       />
