@@ -9,11 +9,13 @@ const PICKABLE_KEY_NAMES = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ1234567890+-*/.,'];
 interface KeyGridProps {
   keyMap: KeyMap;
   cellCode: CellCode;
+  /** The chosen key, while it still belongs to another cell. */
+  conflictingKeyName: string | undefined;
   onChoose: (keyName: string) => void;
 }
 
 /** A key that is in use shows the cell that it counts. */
-export function KeyGrid({ keyMap, cellCode, onChoose }: KeyGridProps) {
+export function KeyGrid({ keyMap, cellCode, conflictingKeyName, onChoose }: KeyGridProps) {
   const styles = useThemedStyles();
   const isWide = useWideLayout();
   return (
@@ -33,7 +35,12 @@ export function KeyGrid({ keyMap, cellCode, onChoose }: KeyGridProps) {
             onPress={() => onChoose(keyName)}
           >
             <View
-              style={[styles.key, mappedCellCode && styles.used, isSelected && styles.selected]}
+              style={[
+                styles.key,
+                mappedCellCode && styles.used,
+                isSelected && styles.selected,
+                keyName === conflictingKeyName && styles.conflicting,
+              ]}
             >
               <Text isStrong color={isSelected ? 'accent' : 'primary'} maxFontSizeMultiplier={1.2}>
                 {keyName}
@@ -49,7 +56,7 @@ export function KeyGrid({ keyMap, cellCode, onChoose }: KeyGridProps) {
 
 const KEY_MARGIN = spacing.xs / 2;
 
-const useThemedStyles = createThemedStyles(({ colors, tints }) => ({
+const useThemedStyles = createThemedStyles(({ colors, contentColors, tints }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -KEY_MARGIN },
   // Seven columns, and eleven in a wide window.
   target: { width: '14.28%', height: 50, padding: KEY_MARGIN },
@@ -64,4 +71,5 @@ const useThemedStyles = createThemedStyles(({ colors, tints }) => ({
   },
   used: { backgroundColor: colors.inset, borderColor: colors.inset },
   selected: { backgroundColor: tints.accent, borderColor: colors.accent },
+  conflicting: { backgroundColor: tints.warning, borderColor: contentColors.warning },
 }));

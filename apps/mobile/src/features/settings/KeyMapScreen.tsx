@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import {
   Button,
   CellImage,
+  Columns,
   ConfirmationSheet,
   ListGroup,
   ListRow,
@@ -25,6 +26,9 @@ import { CELL_SECTIONS } from './cell-sections';
 import { KeyPickerSheet } from './KeyPickerSheet';
 import { RESERVED_KEY_ACTIONS } from './reserved-key-actions';
 
+/** The two blood panels are in the first column of a wide window. */
+const FIRST_COLUMN_SECTION_COUNT = 2;
+
 function LargeKeyCap({ label }: { label: string }) {
   return (
     <View style={useThemedStyles().keyCap}>
@@ -32,6 +36,22 @@ function LargeKeyCap({ label }: { label: string }) {
         {label}
       </Text>
     </View>
+  );
+}
+
+function FixedKeySection() {
+  return (
+    <Section title="Fixed keys">
+      <ListGroup>
+        {RESERVED_KEY_NAMES.map((keyName) => (
+          <ListRow
+            key={keyName}
+            title={RESERVED_KEY_ACTIONS[keyName]}
+            trailing={<LargeKeyCap label={keyName} />}
+          />
+        ))}
+      </ListGroup>
+    </Section>
   );
 }
 
@@ -59,45 +79,44 @@ export function KeyMapScreen() {
     <Button label="Reset" variant="plain" isCompact onPress={() => setOpenSheet('reset')} />
   );
 
+  const cellSections = CELL_SECTIONS.map(({ title, cellCodes }) => (
+    <Section key={title} title={title}>
+      <ListGroup>
+        {cellCodes.map((cellCode) => {
+          const { label } = CELL_TYPES[cellCode];
+          const keyLabel = getKeyLabel(keyMap, cellCode) ?? 'None';
+          return (
+            <ListRow
+              key={cellCode}
+              title={label}
+              aria-label={`${label}, key ${keyLabel}`}
+              leading={<CellImage cellCode={cellCode} size={36} />}
+              trailing={<LargeKeyCap label={keyLabel} />}
+              hasChevron={false}
+              onPress={() => editKey(cellCode)}
+            />
+          );
+        })}
+      </ListGroup>
+    </Section>
+  ));
+
   return (
     <View style={styles.root}>
-      <Screen header={{ title: 'Keyboard shortcuts', actions: resetButton }}>
+      <Screen header={{ title: 'Keyboard shortcuts', actions: resetButton }} isWide>
         <Text variant="detail" color="neutral">
           Count from a keyboard or numeric keypad. A cell has the same key on every panel. Choose a
           cell to change its key.
         </Text>
-        {CELL_SECTIONS.map(({ title, cellCodes }) => (
-          <Section key={title} title={title}>
-            <ListGroup>
-              {cellCodes.map((cellCode) => {
-                const { label } = CELL_TYPES[cellCode];
-                const keyLabel = getKeyLabel(keyMap, cellCode) ?? 'None';
-                return (
-                  <ListRow
-                    key={cellCode}
-                    title={label}
-                    aria-label={`${label}, key ${keyLabel}`}
-                    leading={<CellImage cellCode={cellCode} size={36} />}
-                    trailing={<LargeKeyCap label={keyLabel} />}
-                    hasChevron={false}
-                    onPress={() => editKey(cellCode)}
-                  />
-                );
-              })}
-            </ListGroup>
-          </Section>
-        ))}
-        <Section title="Fixed keys">
-          <ListGroup>
-            {RESERVED_KEY_NAMES.map((keyName) => (
-              <ListRow
-                key={keyName}
-                title={RESERVED_KEY_ACTIONS[keyName]}
-                trailing={<LargeKeyCap label={keyName} />}
-              />
-            ))}
-          </ListGroup>
-        </Section>
+        <Columns
+          first={cellSections.slice(0, FIRST_COLUMN_SECTION_COUNT)}
+          second={
+            <>
+              {cellSections.slice(FIRST_COLUMN_SECTION_COUNT)}
+              <FixedKeySection />
+            </>
+          }
+        />
       </Screen>
       <KeyPickerSheet
         isVisible={openSheet === 'picker'}

@@ -83,7 +83,12 @@ export function KeyPickerSheet({ isVisible, cellCode, onClose }: KeyPickerSheetP
       <Text variant="detail" color="neutral">
         Press a key on your keyboard, or pick one.
       </Text>
-      <KeyGrid keyMap={keyMap} cellCode={cellCode} onChoose={chooseKey} />
+      <KeyGrid
+        keyMap={keyMap}
+        cellCode={cellCode}
+        conflictingKeyName={conflict?.keyName}
+        onChoose={chooseKey}
+      />
     </Sheet>
   );
 }
