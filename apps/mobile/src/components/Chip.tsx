@@ -9,11 +9,11 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
   isSelected?: boolean;
 }
 
-export function Chip({ label, icon, isSelected, ...touchableProps }: ChipProps) {
+export function Chip({ label, icon, isSelected, style, ...touchableProps }: ChipProps) {
   const styles = useThemedStyles();
   const color = isSelected ? 'accent' : 'primary';
   return (
-    <Touchable style={[styles.chip, isSelected && styles.selected]} {...touchableProps}>
+    <Touchable style={[styles.chip, isSelected && styles.selected, style]} {...touchableProps}>
       {icon && <Icon glyph={icon} size={16} color={color} />}
       <Text variant="caption" color={color} isStrong={isSelected} style={styles.label}>
         {label}

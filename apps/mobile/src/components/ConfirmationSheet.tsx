@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing, useLandscapePhoneLayout } from '@/theme';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -9,6 +11,7 @@ interface ConfirmationSheetProps {
   /** One sentence on the consequence. */
   message: string;
   confirmLabel: string;
+  cancelLabel?: string;
   isDestructive?: boolean;
   isBusy?: boolean;
   /** The children give the reason. */
@@ -25,6 +28,7 @@ export function ConfirmationSheet({
   title,
   message,
   confirmLabel,
+  cancelLabel = 'Cancel',
   isDestructive,
   isBusy,
   isConfirmDisabled,
@@ -33,22 +37,31 @@ export function ConfirmationSheet({
   onCancel,
   children,
 }: ConfirmationSheetProps) {
+  const isButtonRow = useLandscapePhoneLayout();
+  const buttonStyle = isButtonRow && styles.rowButton;
   return (
     <Sheet
       isVisible={isVisible}
       title={title}
       onDismiss={() => !isCancelDisabled && onCancel()}
       actions={
-        <>
+        <View style={[styles.buttons, isButtonRow && styles.buttonRow]}>
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
             isBusy={isBusy}
             disabled={isConfirmDisabled}
+            style={buttonStyle}
             onPress={onConfirm}
           />
-          <Button label="Cancel" variant="outline" disabled={isCancelDisabled} onPress={onCancel} />
-        </>
+          <Button
+            label={cancelLabel}
+            style={buttonStyle}
+            variant="outline"
+            disabled={isCancelDisabled}
+            onPress={onCancel}
+          />
+        </View>
       }
     >
       <Text color="neutral">{message}</Text>
@@ -56,3 +69,9 @@ export function ConfirmationSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { gap: spacing.sm },
+  buttonRow: { flexDirection: 'row-reverse' },
+  rowButton: { flex: 1 },
+});

@@ -94,6 +94,11 @@ const useThemedStyles = createThemedStyles(({ colors }) => ({
     overflow: 'hidden',
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xl },
-  actions: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  content: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.md,
+  },
+  actions: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 }));

@@ -1,6 +1,7 @@
 import { createContext, useCallback, useContext, useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { createThemedStyles, radii, spacing, type Tone } from '@/theme';
+import { radii, spacing, useTheme, type Tone } from '@/theme';
 import { Icon } from './Icon';
 import { TONE_ICONS } from './Notice';
 import { Row } from './Row';
@@ -20,7 +21,7 @@ export function useToast(): ShowToast {
 }
 
 export function ToastProvider({ children }: { children: ReactNode }) {
-  const styles = useThemedStyles();
+  const { contentColors, tints } = useTheme();
   const [toast, setToast] = useState<{ message: string; tone: Tone } | null>(null);
   const showToast = useCallback<ShowToast>(
     (message, tone = 'success') => setToast({ message, tone }),
@@ -39,7 +40,12 @@ export function ToastProvider({ children }: { children: ReactNode }) {
       {children}
       {toast && (
         <SafeAreaView edges={['top']} style={styles.overlay}>
-          <Row style={styles.toast}>
+          <Row
+            style={[
+              styles.toast,
+              { borderColor: contentColors[toast.tone], backgroundColor: tints[toast.tone] },
+            ]}
+          >
             <Icon glyph={TONE_ICONS[toast.tone]} color={toast.tone} />
             <Text variant="detail" isStrong style={styles.message}>
               {toast.message}
@@ -51,7 +57,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   );
 }
 
-const useThemedStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   overlay: {
     position: 'absolute',
     top: 0,
@@ -67,8 +73,6 @@ const useThemedStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: 10,
     borderRadius: radii.sheet,
     borderWidth: 1,
-    borderColor: colors.fieldOutline,
-    backgroundColor: colors.surface,
   },
   message: { flexShrink: 1 },
-}));
+});

@@ -18,6 +18,8 @@ export const textRoles = StyleSheet.create({
   display: createHeadingStyle('Raleway_700Bold', 34),
   title: createHeadingStyle('Raleway_700Bold', 26),
   heading: createHeadingStyle('Raleway_600SemiBold', 18),
+  /** A case's label. In Raleway, a zero looks like the letter O. */
+  identifier: { fontSize: 18, lineHeight: 24, fontWeight: '700' },
   figure: { fontSize: 28, lineHeight: 34, fontWeight: '700', fontVariant: ['tabular-nums'] },
   body: { fontSize: 16, lineHeight: 22 },
   detail: { fontSize: 15, lineHeight: 21 },

@@ -89,6 +89,7 @@ function CaseEditor({ entry: { savedCase, record } }: { entry: CaseEntry }) {
         title="Discard your changes?"
         message="The case goes back to its last saved version."
         confirmLabel="Discard changes"
+        cancelLabel="Keep editing"
         onConfirm={discardChanges}
         onCancel={() => setIsConfirmingDiscard(false)}
       />

@@ -40,10 +40,16 @@ function MarrowFigures({ marrow }: { marrow: MarrowValues }) {
 }
 
 function BloodFigures({ differential }: { differential: Differential }) {
-  const { neutrophilPercent, nrbc } = differential;
+  const { neutrophilPercent, nrbc, concentrations } = differential;
   return (
     <>
-      <Figure label="Neutrophils" value={formatPercent(neutrophilPercent)} caption="Seg + band" />
+      <Figure
+        label="Neutrophils"
+        value={formatPercent(neutrophilPercent)}
+        caption={
+          concentrations ? `ANC ${formatTwoDecimals(concentrations.anc)} ×10⁹/L` : 'Seg + band'
+        }
+      />
       <Figure label="NRBC" value={formatRate(nrbc.rate)} caption={nrbc.unit} />
     </>
   );

@@ -13,7 +13,7 @@ export function CaseFactsCard({ savedCase }: CaseFactsCardProps) {
   return (
     <Card>
       <View>
-        <Text variant="heading" selectable>
+        <Text variant="identifier" selectable>
           {getCaseLabel(savedCase)}
         </Text>
         <Text variant="caption" color="neutral">

@@ -6,7 +6,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, Card, Chip, Row, Text, useAnnouncement } from '@/components';
-import { sizes, spacing } from '@/theme';
+import { radii, sizes, spacing } from '@/theme';
 import { getFrameStyle, TILE_GAP, type Frame } from '../layout/counter-layout';
 import { useCountSession, useCountState } from '../session/session-context';
 import { RecentSteps } from './RecentSteps';
@@ -47,16 +47,23 @@ export function PausePanel({ frame, onCorrect }: PausePanelProps) {
             <Chip
               label="Correct a cell"
               icon={Pencil}
+              style={styles.chip}
               disabled={!hasCells}
               onPress={() => onCorrect(null)}
             />
             <Chip
               label="Cell guide"
               icon={BookOpen}
+              style={styles.chip}
               onPress={() => router.navigate(`/guide?panel=${panel}`)}
             />
             {panel === 'std6' && (
-              <Chip label="Widen to 12 cells" icon={Grid3x3} onPress={session.widenPanel} />
+              <Chip
+                label="Widen to 12 cells"
+                icon={Grid3x3}
+                style={styles.chip}
+                onPress={session.widenPanel}
+              />
             )}
           </Row>
         </ScrollView>
@@ -66,8 +73,10 @@ export function PausePanel({ frame, onCorrect }: PausePanelProps) {
 }
 
 const styles = StyleSheet.create({
-  overlay: { padding: TILE_GAP / 2, alignItems: 'center', pointerEvents: 'box-none' },
-  card: { flexShrink: 1, width: '100%', maxWidth: sizes.formWidth },
+  // The card covers the outline of a highlighted tile below it.
+  overlay: { padding: TILE_GAP / 2 - 1, alignItems: 'center', pointerEvents: 'box-none' },
+  card: { flexShrink: 1, width: '100%', maxWidth: sizes.formWidth, borderRadius: radii.control },
   content: { gap: spacing.md, padding: spacing.lg },
   title: { flex: 1 },
+  chip: { flexGrow: 1 },
 });

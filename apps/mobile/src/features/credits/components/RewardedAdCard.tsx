@@ -23,7 +23,6 @@ interface AdOfferProps extends RewardedAdCardProps {
 }
 
 const TITLE = 'Watch an ad';
-const NO_BREAK_SPACE = '\u00A0';
 
 /** Not a disabled button, whose dimming would make the reason hard to read. */
 function DisabledAdRow({ reason }: { reason: string }) {
@@ -47,7 +46,7 @@ function AdOffer({ userId, balance, ads, rewardQueue }: AdOfferProps) {
     else showToast('The ad was closed early, so no credit was added', 'neutral');
   });
   const adsLeft = Math.max(0, balance.rewardedAdsLeft - unclaimedCount);
-  const expiryDay = formatDay(balance.nextRefillAt).replaceAll(' ', NO_BREAK_SPACE);
+  const expiryDay = formatDay(balance.nextRefillAt);
   const resetTime = dayjs(balance.rewardedAdsResetAt).format('HH:mm');
 
   let disabledReason: string | null = null;

@@ -13,7 +13,7 @@ export function CaseHeading({ savedCase }: { savedCase: SavedCase }) {
     <Row accessible gap="md">
       <CellImage cellCode={MODE_ARTWORK[savedCase.mode]} size={48} />
       <View style={styles.texts}>
-        <Text variant="heading">{getCaseLabel(savedCase)}</Text>
+        <Text variant="identifier">{getCaseLabel(savedCase)}</Text>
         <Text variant="caption" color="neutral">
           {PANEL_LABELS[savedCase.panel]} · {formatCellCount(getTotal(savedCase.counts))}
         </Text>

@@ -38,7 +38,7 @@ export function VersionComparison({
   return (
     <>
       <View style={styles.introduction}>
-        <Text role="heading" variant="heading">
+        <Text role="heading" variant="identifier">
           {getCaseLabel(current ?? other)}
         </Text>
         <Text variant="detail" color="neutral">
