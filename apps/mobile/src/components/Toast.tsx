@@ -1,7 +1,7 @@
 import { createContext, useCallback, useContext, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { radii, spacing, useTheme, type Tone } from '@/theme';
+import { radii, sizes, spacing, useTheme, type Tone } from '@/theme';
 import { Icon } from './Icon';
 import { TONE_ICONS } from './Notice';
 import { Row } from './Row';
@@ -68,7 +68,8 @@ const styles = StyleSheet.create({
   },
   toast: {
     maxWidth: '100%',
-    marginTop: spacing.sm,
+    // Below the header, whose title, total and sync state stay visible.
+    marginTop: sizes.row + spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
     borderRadius: radii.sheet,
