@@ -44,13 +44,13 @@ function ChartBar({ row }: { row: DifferentialRow }) {
         {AXIS_LABELS[row.cellCode] ?? shortLabel}
       </Text>
       <View style={styles.track}>
-        <Svg width="100%" height={BAR_HEIGHT}>
-          <Rect width="100%" height={BAR_HEIGHT} rx={BAR_RADIUS} fill={colors.inset} />
+        {/* A view box follows a rotation; on a phone, a shape's percentage width does not. */}
+        <Svg width="100%" height={BAR_HEIGHT} viewBox="0 0 100 1" preserveAspectRatio="none">
+          <Rect width={100} height={1} fill={colors.inset} />
           {isCounted && (
             <Rect
-              width={`${Math.max(MIN_BAR_LENGTH, row.percent ?? 0)}%`}
-              height={BAR_HEIGHT}
-              rx={BAR_RADIUS}
+              width={Math.max(MIN_BAR_LENGTH, row.percent ?? 0)}
+              height={1}
               fill={groupColors[getColorGroup(lineage)]}
             />
           )}
@@ -87,6 +87,6 @@ export function BloodChart({ rows }: { rows: readonly DifferentialRow[] }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
   title: { marginBottom: spacing.xs },
-  track: { flex: 1 },
+  track: { flex: 1, borderRadius: BAR_RADIUS, overflow: 'hidden' },
   value: { textAlign: 'right' },
 });

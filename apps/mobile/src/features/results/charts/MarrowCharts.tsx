@@ -16,7 +16,6 @@ const BAR_WIDTH = 26;
 const BAR_RADIUS = 5;
 const MAX_BAR_HEIGHT = 56;
 const MIN_BAR_HEIGHT = 2;
-const COLUMN_GAP = 2;
 /** Six labels have to fit side by side on a 360-point screen. */
 const MAX_LABEL_SCALE = 1.2;
 
@@ -38,57 +37,16 @@ const AXIS_LABELS: Partial<Record<CellCode, string>> = {
   basophil: 'Baso',
 };
 
-interface BarPlotProps {
-  rows: readonly DifferentialRow[];
+interface ChartColumnProps {
+  row: DifferentialRow;
   group: MarrowGroup;
   maxCount: number;
 }
 
-/** The bars and their values. Screen readers get these from the axis. */
-function BarPlot({ rows, group, maxCount }: BarPlotProps) {
+function ChartColumn({ row, group, maxCount }: ChartColumnProps) {
   const { colors, groupColors } = useTheme();
-  const bars = rows.map((row) => ({
-    ...row,
-    height: Math.max(MIN_BAR_HEIGHT, Math.round((row.count / maxCount) * MAX_BAR_HEIGHT)),
-  }));
-  const plotHeight = Math.max(...bars.map((bar) => bar.height));
-  return (
-    <View aria-hidden style={styles.columns}>
-      <Svg width="100%" height={plotHeight} style={styles.bars}>
-        {bars.map(({ cellCode, count, height }, index) => (
-          // The rectangle extends below the viewport, which leaves only its top corners round.
-          <Rect
-            key={cellCode}
-            x={`${((index + 0.5) * 100) / bars.length}%`}
-            y={plotHeight - height}
-            transform={`translate(${-BAR_WIDTH / 2} 0)`}
-            width={BAR_WIDTH}
-            height={height + BAR_RADIUS}
-            rx={Math.min(BAR_RADIUS, height)}
-            fill={count > 0 ? groupColors[group] : colors.hairline}
-          />
-        ))}
-      </Svg>
-      {bars.map(({ cellCode, count, percent, height }) => (
-        <Text
-          key={cellCode}
-          variant="micro"
-          isNumeric
-          isCentered
-          isStrong={count > 0}
-          color={count > 0 ? 'primary' : 'neutral'}
-          maxFontSizeMultiplier={MAX_LABEL_SCALE}
-          style={[styles.value, { marginBottom: height + COLUMN_GAP }]}
-        >
-          {formatPercentValue(percent)}
-        </Text>
-      ))}
-    </View>
-  );
-}
-
-function AxisLabel({ row }: { row: DifferentialRow }) {
   const { label, shortLabel } = CELL_TYPES[row.cellCode];
+  const height = Math.max(MIN_BAR_HEIGHT, Math.round((row.count / maxCount) * MAX_BAR_HEIGHT));
   return (
     <View
       accessible
@@ -96,6 +54,24 @@ function AxisLabel({ row }: { row: DifferentialRow }) {
       aria-label={`${label} ${formatPercent(row.percent)}`}
       style={styles.column}
     >
+      <Text
+        variant="micro"
+        isNumeric
+        isStrong={row.count > 0}
+        color={row.count > 0 ? 'primary' : 'neutral'}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+      >
+        {formatPercentValue(row.percent)}
+      </Text>
+      <Svg width={BAR_WIDTH} height={height}>
+        {/* The rectangle extends below the viewport, which leaves only its top corners round. */}
+        <Rect
+          width={BAR_WIDTH}
+          height={height + BAR_RADIUS}
+          rx={Math.min(BAR_RADIUS, height)}
+          fill={row.count > 0 ? groupColors[group] : colors.hairline}
+        />
+      </Svg>
       <CellImage cellCode={row.cellCode} size={36} />
       <Text variant="micro" color="neutral" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
         {AXIS_LABELS[row.cellCode] ?? shortLabel}
@@ -111,7 +87,7 @@ export function MarrowCharts({ groups }: { groups: readonly DifferentialGroup[] 
     <Card style={styles.card}>
       {groups.map(({ group, count, percent, rows }) => (
         <View key={group} style={styles.chart}>
-          <Row style={styles.heading}>
+          <Row>
             <GroupLabel group={group} role="heading" maxFontSizeMultiplier={1.5}>
               {TITLES[group]}
             </GroupLabel>
@@ -119,10 +95,9 @@ export function MarrowCharts({ groups }: { groups: readonly DifferentialGroup[] 
               {count === 0 ? 'None counted' : `${count} · ${formatPercent(percent)}`}
             </Text>
           </Row>
-          <BarPlot rows={rows} group={group} maxCount={maxCount} />
           <View style={styles.columns}>
             {rows.map((row) => (
-              <AxisLabel key={row.cellCode} row={row} />
+              <ChartColumn key={row.cellCode} row={row} group={group} maxCount={maxCount} />
             ))}
           </View>
         </View>
@@ -133,10 +108,7 @@ export function MarrowCharts({ groups }: { groups: readonly DifferentialGroup[] 
 
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
-  chart: { gap: COLUMN_GAP },
-  heading: { marginBottom: spacing.sm - COLUMN_GAP },
+  chart: { gap: spacing.sm },
   columns: { flexDirection: 'row', alignItems: 'flex-end' },
-  column: { flex: 1, alignItems: 'center', gap: COLUMN_GAP },
-  bars: { position: 'absolute', left: 0, bottom: 0 },
-  value: { flex: 1 },
+  column: { flex: 1, alignItems: 'center', gap: 2 },
 });
