@@ -39,10 +39,6 @@ export function createAccountSession({
 
   const dismissAlert = () => status.setState({ alert: null });
 
-  function releaseUserData(userId: string): Promise<unknown> {
-    return Promise.all([device.releaseCases(userId), device.clearInsights(userId)]);
-  }
-
   /**
    * An address has one account at a time, so a new user ID means that its earlier account was
    * deleted while signed out here. Only that address's sign-in may make those cases visible.
@@ -50,10 +46,18 @@ export function createAccountSession({
   async function recordAccount(user: User): Promise<void> {
     const knownUserId = await readKnownUserId(storage, user.email);
     if (knownUserId !== null && knownUserId !== user.id) {
-      await releaseUserData(knownUserId);
+      await device.releaseCases(knownUserId);
       if (account.getUserId() === user.id) status.setState({ alert: 'earlierAccountDeleted' });
+      await device.clearInsights(knownUserId);
     }
-    await writeKnownAccount(storage, user);
+    if (knownUserId !== user.id) await writeKnownAccount(storage, user);
+  }
+
+  /** A failed or interrupted attempt leaves the earlier user ID stored, so the next launch repeats it. */
+  function recordStoredUser(): void {
+    const { user } = account.getState();
+    if (!user) return;
+    recordAccount(user).catch((error) => console.warn('recordAccount failed.', error));
   }
 
   /** Resolves when the user is stored, so that a confirmed sign-in survives an app kill. */
@@ -63,10 +67,10 @@ export function createAccountSession({
     if (previousUserId !== null && previousUserId !== user.id) void device.removeExportedFiles();
     dismissAlert();
     const userWrite = account.setUser(user);
-    // These can write thousands of cases, and sign-in does not wait for that.
+    // This can write thousands of cases, and sign-in does not wait for that.
     void device.adoptCases(user.id, caseIds);
-    void recordAccount(user);
     await userWrite;
+    recordStoredUser();
   }
 
   async function signOut(): Promise<void> {
@@ -76,7 +80,7 @@ export function createAccountSession({
 
   /** The cases are released first, so an open count stays visible and a crash hides nothing. */
   async function closeDeletedAccount(userId: string): Promise<void> {
-    await releaseUserData(userId);
+    await Promise.all([device.releaseCases(userId), device.clearInsights(userId)]);
     // The first pass can take seconds, in which the user may have started or saved a count.
     await device.releaseCases(userId);
     const { user } = account.getState();
@@ -116,6 +120,7 @@ export function createAccountSession({
 
   /** Returns the unsubscriber. */
   function watchSession(): () => void {
+    recordStoredUser();
     return auth.subscribe((userId) => {
       const isRestored = sessionUserId === undefined && userId !== null;
       sessionUserId = userId;

@@ -17,7 +17,7 @@ const PRIVACY_TOPICS = [
   {
     icon: Cloud,
     title: 'With an account',
-    text: 'Your e-mail address and your saved cases, with their identifiers and notes, are stored on Cytally’s server so that they reach your other devices. No other user can open them. Unfinished counts stay on this device, and so does your address after you sign out, until the account is deleted.',
+    text: 'Your e-mail address and your saved cases, with their identifiers and notes, are stored on Cytally’s server so that they reach your other devices. No other user can open them. Unfinished counts stay on this device, and so does your address after you sign out, until this device learns that the account is deleted.',
   },
   {
     icon: Sparkles,

@@ -266,6 +266,16 @@ describe('a deletion elsewhere, after sign-out here', () => {
     expect(device.getAlert()).toBe('earlierAccountDeleted');
   });
 
+  test('completes an interrupted release at the next launch', async () => {
+    const device = await launchSignedOutDevice();
+    await device.account.setUser({ id: 'new-account', email: USER.email });
+
+    device.session.watchSession();
+    await flushPromises();
+
+    expect(device.listVisibleCases()).toEqual([['H1', null]]);
+  });
+
   test('keeps the cases hidden when another address signs in', async () => {
     const device = await launchSignedOutDevice();
     device.auth.isAccountDeleted.mockResolvedValue(true);
