@@ -1,7 +1,7 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, Text, Touchable } from '@/components';
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createThemedStyles, radii, spacing, textRoles } from '@/theme';
 import { getStepLabel } from '../cell-labels';
 import type { CountSessionState } from '../session/count-session';
 import { selectLastStep, useCountSession, useCountState } from '../session/session-context';
@@ -35,13 +35,15 @@ export function UndoButton({ disabled, testID, style }: UndoButtonProps) {
         Undo
       </Text>
       {canUndo && (
-        <LiveText
-          variant="caption"
-          color="neutral"
-          numberOfLines={1}
-          style={styles.stepName}
-          selectText={selectStepName}
-        />
+        <View style={styles.stepNameFrame}>
+          <LiveText
+            variant="caption"
+            color="neutral"
+            numberOfLines={1}
+            style={styles.stepName}
+            selectText={selectStepName}
+          />
+        </View>
       )}
     </Touchable>
   );
@@ -59,5 +61,7 @@ const useThemedStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.surface,
   },
-  stepName: { flexShrink: 1 },
+  // A fixed frame, so that the icon and "Undo" do not move with each counted cell.
+  stepNameFrame: { flexShrink: 1, width: 84, height: textRoles.caption.lineHeight },
+  stepName: { position: 'absolute', top: 0, left: 0, width: '100%', height: '100%' },
 }));
