@@ -19,8 +19,8 @@ import { DraftCard } from '../components/DraftCard';
 import { NoCasesState } from '../components/NoCasesState';
 import { UnreadableRecordsNotice } from '../components/UnreadableRecordsNotice';
 
-/** In points beyond each edge of the list. A keystroke in the search renders these rows too. */
-const DRAW_DISTANCE = 150;
+/** In points beyond each edge of the list. It is 0 before a scroll, so a keystroke renders fewer rows. */
+const DRAW_DISTANCE = 250;
 /** The list computes a position for each of its rows, so it receives them a page at a time. */
 const PAGE_SIZE = 100;
 
@@ -39,6 +39,7 @@ export function CaseListScreen() {
   const [filter, setFilter] = useState(EMPTY_CASE_FILTER);
   const matches = useMemo(() => filterCases(entries, filter), [entries, filter]);
   const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
+  const [isScrolled, setIsScrolled] = useState(false);
   const rows = useMemo(() => matches.slice(0, rowLimit), [matches, rowLimit]);
   const isFiltered = Boolean(filter.query.trim() || filter.mode || filter.fromDay || filter.toDay);
   const matchCountText = formatMatchCount(matches.length, isFullyLoaded);
@@ -100,7 +101,8 @@ export function CaseListScreen() {
         data={rows}
         onEndReached={() => setRowLimit(rows.length + PAGE_SIZE)}
         onEndReachedThreshold={2}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={isScrolled ? DRAW_DISTANCE : 0}
+        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
         refreshControl={refreshControl}
         keyExtractor={(entry) => entry.savedCase.id}
         renderItem={({ item, index }) => (
