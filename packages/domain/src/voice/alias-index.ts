@@ -25,10 +25,31 @@ const PRO_MEANING: AliasMeaning = {
   cellCodes: ['promyelocyte', 'proerythroblast'],
 };
 
+/** With "atypical" or "reactive", a name of these cells is one cell, and no reactive lymphocyte. */
+const CELLS_DESCRIBED_AS_ATYPICAL: readonly CellCode[] = [
+  ...MARROW_GROUP_CELLS.myeloid,
+  'monocyte',
+  'plasma_cell',
+  'megakaryocyte',
+];
+
 const aliasIndexes = new Map<Vocabulary, AliasIndex>();
 
 export function listSpokenForms({ names, variants = [] }: SpokenForms): string[] {
   return [...names, ...variants];
+}
+
+/** Returns every spoken form of `cellCode`, its short forms in blood included. */
+function listCellAliases(cellCode: CellCode, { cells, bloodShortForms }: Vocabulary): string[] {
+  const shortForms = bloodShortForms.filter(({ cellCodes }) => cellCodes[0] === cellCode);
+  return [...listSpokenForms(cells[cellCode]), ...shortForms.flatMap(({ aliases }) => aliases)];
+}
+
+function listExcludedPhrases(vocabulary: Vocabulary): string[] {
+  const cellNames = CELLS_DESCRIBED_AS_ATYPICAL.flatMap((cellCode) =>
+    listCellAliases(cellCode, vocabulary),
+  );
+  return [...vocabulary.excludedPhrases, ...vocabulary.listAtypicalPhrases(cellNames)];
 }
 
 /** Returns the words of each inflected form of `alias`, itself included. */
@@ -65,7 +86,7 @@ function listAliases(vocabulary: Vocabulary): { words: string[]; meaning: AliasM
     ...vocabulary.immatureForms.flatMap(({ aliases, matureCellCode }) =>
       listInflected(aliases, { type: 'ambiguous', cellCodes: [matureCellCode] }),
     ),
-    ...listInflected(vocabulary.excludedPhrases, { type: 'excluded' }),
+    ...listInflected(listExcludedPhrases(vocabulary), { type: 'excluded' }),
     ...listExact(['pro'], PRO_MEANING),
     ...listExact(listSpokenForms(vocabulary.undo), { type: 'undo' }),
     ...listExact(listSpokenForms(vocabulary.stop), { type: 'stop' }),

@@ -100,12 +100,37 @@ test.each([
 test.each([
   ['atypical monocyte', 'en'],
   ['reactive plasma cells', 'en'],
+  ['atypical myeloblast', 'en'],
+  ['atypical monoblast', 'en'],
+  ['atypical lympho blast', 'en'],
+  ['atypical promyelo', 'en'],
+  ['a typical myelocyte', 'en'],
+  ['atypical metamyelocytes', 'en'],
+  ['reactive band neutrophil', 'en'],
+  ['reactive poly', 'en'],
+  ['variant monocyte', 'en'],
   ['blasto atípico', 'es'],
+  ['mono atípico', 'es'],
+  ['mieloblasto atípico', 'es'],
+  ['células plasmáticas atípicas', 'es'],
   ['monocyte réactionnel', 'fr'],
+  ['myéloblaste hyperbasophile', 'fr'],
+  ['plasmo réactionnel', 'fr'],
   ['atypischer Promyelozyt', 'de'],
+  ['atypischer Myeloblast', 'de'],
+  ['reaktive Monos', 'de'],
   ['plasmócito atípico', 'pt'],
+  ['mieloblasto atípico', 'pt'],
+  ['mono reativo', 'pt'],
 ])('"%s" in %s counts no reactive lymphocyte', (name, locale) => {
   expect(parseEffects(name, 'ext12', locale)).toEqual(['unrecognized']);
+});
+
+test.each([
+  ['atypical lymph myeloblast', 'en', ['reactive_lymphocyte', 'blast']],
+  ['mono linfo atípico', 'es', ['monocyte', 'reactive_lymphocyte']],
+])('"%s" in %s names the lymphocyte, so it counts both cells', (transcript, locale, cellCodes) => {
+  expect(parseEffects(transcript, 'ext12', locale)).toEqual(cellCodes);
 });
 
 test.each(['and', 'second', 'live', 'bandage', 'segment', 'monotone', 'blaster', 'constructor'])(

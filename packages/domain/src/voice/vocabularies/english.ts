@@ -6,17 +6,7 @@ const MYELOCYTE = ['myelocyte', 'myelo', 'milo', 'myelo site', 'milo site'];
 const PROMYELOCYTE = combinePhrases(['pro'], MYELOCYTE);
 const METAMYELOCYTE = ['meta', ...combinePhrases(['meta'], MYELOCYTE)];
 const IMMATURE_STAGES = [...PROMYELOCYTE, ...MYELOCYTE, ...METAMYELOCYTE];
-/** After "atypical" or "reactive", these name one cell, and it is no reactive lymphocyte. */
-const CELLS_DESCRIBED_AS_ATYPICAL = [
-  'blast',
-  'promyelocyte',
-  'neutrophil',
-  'monocyte',
-  'mono',
-  'plasma cell',
-  'plasma',
-  'megakaryocyte',
-];
+const REACTIVE = ['reactive', 'atypical', 'a typical', 'variant'];
 const POLYCHROMATIC = ['polychromatic', 'polychrome', 'polychromatophilic'];
 const ORTHOCHROMATIC = ['ortho', 'orthochromatic', 'orthochromic'];
 
@@ -47,7 +37,7 @@ export const ENGLISH_VOCABULARY: Vocabulary = {
     lymphocyte: { names: ['lymph', 'lympho', 'lymphocyte'], variants: LYMPHOCYTE },
     reactive_lymphocyte: {
       names: ['reactive lymph', 'reactive', 'atypical', 'variant'],
-      variants: ['a typical', ...combinePhrases(['reactive', 'atypical', 'variant'], LYMPHOCYTE)],
+      variants: [...REACTIVE, ...combinePhrases(REACTIVE, LYMPHOCYTE)],
     },
     plasma_cell: { names: ['plasma cell', 'plasma'], variants: ['plasmacyte'] },
     monocyte: {
@@ -108,12 +98,12 @@ export const ENGLISH_VOCABULARY: Vocabulary = {
     },
   ],
   excludedPhrases: [
-    ...combinePhrases(['reactive', 'atypical', 'a typical'], CELLS_DESCRIBED_AS_ATYPICAL),
     ...combinePhrases(['basophilic'], ['stippling', 'granule', 'cytoplasm']),
     ...combinePhrases(['polychromatic'], ['red', 'red cell', 'erythrocyte']),
     'plasma blast',
     'mega karyoblast',
   ],
+  listAtypicalPhrases: (cellNames) => combinePhrases(REACTIVE, cellNames),
   inflectWord: appendPluralS,
   hasAgreement: false,
 };

@@ -88,11 +88,8 @@ export const FRENCH_VOCABULARY: Vocabulary = {
     },
     { aliases: combinePhrases(IMMATURE_STAGES, ['basophile', 'baso']), matureCellCode: 'basophil' },
   ],
-  excludedPhrases: [
-    'ponctuation basophile',
-    ...combinePhrases(IMMATURE_STAGES, ['neutrophile']),
-    ...combinePhrases(['blaste', 'monocyte', 'plasmocyte'], ['réactionnel', 'hyperbasophile']),
-  ],
+  excludedPhrases: ['ponctuation basophile', ...combinePhrases(IMMATURE_STAGES, ['neutrophile'])],
+  listAtypicalPhrases: (cellNames) => combinePhrases(cellNames, ['réactionnel', 'hyperbasophile']),
   inflectWord: appendPluralS,
   hasAgreement: true,
 };

@@ -2,6 +2,7 @@ import { combinePhrases, type Vocabulary } from './vocabulary';
 
 const ERYTHROBLAST = ['Erythroblast', 'Normoblast', 'Normo'];
 const NEUTROPHIL = ['Neutrophile', 'Granulozyt', 'neutrophile Granulozyt'];
+const REACTIVE = ['reaktive', 'atypische'];
 const IMMATURE_STAGES = [
   'Promyelozyt',
   'Promyelo',
@@ -44,11 +45,7 @@ export const GERMAN_VOCABULARY: Vocabulary = {
     lymphocyte: { names: ['Lymphozyt', 'Lympho'] },
     reactive_lymphocyte: {
       names: ['reaktiver Lymphozyt', 'reaktiv', 'atypisch'],
-      variants: [
-        'reaktive',
-        'atypische',
-        ...combinePhrases(['reaktive', 'atypische'], ['Lymphozyt', 'Lympho']),
-      ],
+      variants: [...REACTIVE, ...combinePhrases(REACTIVE, ['Lymphozyt', 'Lympho'])],
     },
     plasma_cell: { names: ['Plasmazelle', 'Plasma'] },
     monocyte: { names: ['Monozyt', 'Mono'] },
@@ -91,11 +88,8 @@ export const GERMAN_VOCABULARY: Vocabulary = {
     'basophile Tüpfelung',
     'Plasma Blast',
     ...combinePhrases(['neutrophile'], IMMATURE_STAGES),
-    ...combinePhrases(
-      ['reaktive', 'atypische'],
-      ['Blast', 'Promyelozyt', 'Monozyt', 'Plasmazelle', 'Megakaryozyt'],
-    ),
   ],
+  listAtypicalPhrases: (cellNames) => combinePhrases(REACTIVE, cellNames),
   inflectWord: inflectGermanWord,
   hasAgreement: true,
 };

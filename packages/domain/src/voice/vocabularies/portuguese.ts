@@ -72,11 +72,8 @@ export const PORTUGUESE_VOCABULARY: Vocabulary = {
   excludedPhrases: [
     'pontilhado basófilo',
     ...combinePhrases(IMMATURE_STAGES, ['neutrófilo', 'neutrofílico']),
-    ...combinePhrases(
-      ['blasto', 'promielócito', 'monócito', 'plasmócito', 'megacariócito'],
-      ['reativo', 'atípico'],
-    ),
   ],
+  listAtypicalPhrases: (cellNames) => combinePhrases(cellNames, ['reativo', 'atípico']),
   inflectWord: appendPluralS,
   hasAgreement: true,
 };

@@ -74,11 +74,8 @@ export const SPANISH_VOCABULARY: Vocabulary = {
   excludedPhrases: [
     'punteado basófilo',
     ...combinePhrases(IMMATURE_STAGES, ['neutrófilo', 'neutrofílico']),
-    ...combinePhrases(
-      ['blasto', 'promielocito', 'monocito', 'plasmocito', 'célula plasmática', 'megacariocito'],
-      ['reactivo', 'atípico', 'atípica'],
-    ),
   ],
+  listAtypicalPhrases: (cellNames) => combinePhrases(cellNames, ['reactivo', 'atípico', 'atípica']),
   inflectWord: appendPluralS,
   hasAgreement: true,
 };

@@ -21,11 +21,13 @@ export interface Vocabulary {
   bloodShortForms: { aliases: string[]; cellCodes: [CellCode, CellCode] }[];
   /**
    * Names such as "basophilic myelocyte", which are one immature cell or a run of two cells. They
-   * count nothing, and the banner suggests the mature cell, with which the immature one is counted.
+   * count nothing. The banner suggests a pause, or the mature cell, as which the immature one counts.
    */
   immatureForms: { aliases: string[]; matureCellCode: CellCode }[];
   /** Phrases that contain a cell name but are not a cell with a tile. */
   excludedPhrases: string[];
+  /** Returns each of `cellNames` with each adjective for "atypical", in the language's word order. */
+  listAtypicalPhrases(cellNames: string[]): string[];
   /** Returns the other forms of a normalized word, such as its plural. */
   inflectWord(word: string): string[];
   /** True if every word of a name is inflected, false if only its last word is. */
