@@ -62,7 +62,8 @@ export const scenarios: Scenario[] = [
   ),
   createHeardScenario('not-on-panel', 'std6', 'blast', 'not on this panel'),
   createHeardScenario('ambiguous', 'marrow', 'poly', 'Say “seg”'),
-  createHeardScenario('immature-form', 'marrow', 'basophilic myelocyte', 'say “basophil”'),
+  createHeardScenario('immature-form', 'marrow', 'basophilic myelocyte', 'or say “basophil”'),
+  createHeardScenario('immature-form-long-name', 'marrow', 'eo myelo', 'or say “eosinophil”'),
   {
     name: 'not-counted',
     ...getCounterOptions('std6'),

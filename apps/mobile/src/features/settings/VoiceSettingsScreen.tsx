@@ -70,8 +70,12 @@ function WordSections() {
       <Section title="What to say">
         <Text variant="detail" color="neutral">
           Say one name for each cell, with no numbers or other words. A sound confirms every cell,
-          and a low buzz means that nothing was counted. When you name cells without a pause, use
-          the first name listed.
+          and a low buzz means that nothing was counted.
+        </Text>
+        <Text variant="detail" color="neutral">
+          When you name cells without a pause, use the first name listed. One exception: an
+          eosinophil, basophil or basophilic normoblast next to a myelocyte stage or a band can
+          sound like one cell, so pause for a second between them.
         </Text>
         <ListGroup>
           <ListRow title="Undo the last cell" subtitle={formatNames(undo.names)} icon={Undo2} />

@@ -25,10 +25,12 @@ function quoteText(text: string): string {
 }
 
 function getAmbiguityBanner(text: string, candidates: readonly CellCode[], locale: string) {
-  const { cells } = getVocabulary(locale);
+  const { cells, immatureForms } = getVocabulary(locale);
   const names = candidates.map((cellCode) => quoteText(cells[cellCode].names[0]));
   if (names.length > 2) return { title: 'Say the stage', detail: `such as ${names.at(-1)}` };
   if (names.length === 2) return { title: `Say ${names[0]}`, detail: `or ${names[1]}` };
+  const isImmatureForm = immatureForms.some((form) => form.matureCellCode === candidates[0]);
+  if (isImmatureForm) return { title: 'Pause between', detail: `or say ${names[0]}` };
   return { title: quoteText(text), detail: `say ${names[0]}` };
 }
 

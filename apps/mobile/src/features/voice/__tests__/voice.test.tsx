@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { getTotalText, openCounter, tapTile } from '@test/app/counter';
 import { pressKey } from '@test/app/keyboard';
 import { pressControl } from '@test/app/press-control';
-import { advanceTime } from '@test/app/render-app';
+import { advanceTime, renderApp } from '@test/app/render-app';
 import { fakeKeyboardModule } from '@test/fakes/fake-keyboard';
 
 async function openAndToggleVoice({ device = {}, draft = {}, ...renderOptions } = {}) {
@@ -148,13 +148,28 @@ test('an ambiguous word counts nothing and the banner says what to say', async (
   expect(getTotalText()).toHaveTextContent('0');
 });
 
-test('"basophilic myelocyte" counts nothing and the banner names the mature cell', async () => {
+test('"basophilic myelocyte" counts nothing and the banner offers both readings', async () => {
   const { sayWords } = await openAndToggleVoice({ draft: { panel: 'marrow' } });
 
   sayWords('basophilic myelocyte');
 
-  expect(getToggle()).toHaveTextContent('“basophilic myelocyte”say “basophil”');
+  expect(getToggle()).toHaveTextContent('Pause betweenor say “basophil”');
   expect(getTotalText()).toHaveTextContent('0');
+});
+
+test('the banner for "pro" in blood suggests the full name and no pause', async () => {
+  const { sayWords } = await openAndToggleVoice({ draft: { panel: 'ext12' } });
+
+  sayWords('pro');
+  await advanceTime(1000);
+
+  expect(getToggle()).toHaveTextContent('“pro”say “promyelo”');
+});
+
+test('Settings states which first names need a pause between them', async () => {
+  await renderApp({ url: '/settings/voice' });
+
+  expect(screen.getByText(/One exception: .*basophilic normoblast.*band/)).toBeOnTheScreen();
 });
 
 test('a cell said during a pause is shown as not counted', async () => {
