@@ -28,6 +28,8 @@ const PRO_MEANING: AliasMeaning = {
 /** With "atypical" or "reactive", a name of these cells is one cell, and no reactive lymphocyte. */
 const CELLS_DESCRIBED_AS_ATYPICAL: readonly CellCode[] = [
   ...MARROW_GROUP_CELLS.myeloid,
+  'eosinophil',
+  'basophil',
   'monocyte',
   'plasma_cell',
   'megakaryocyte',

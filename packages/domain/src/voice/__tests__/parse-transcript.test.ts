@@ -100,6 +100,7 @@ test.each([
 test.each([
   ['atypical monocyte', 'en'],
   ['reactive plasma cells', 'en'],
+  ['atypical eosinophil', 'en'],
   ['atypical myeloblast', 'en'],
   ['atypical monoblast', 'en'],
   ['atypical lympho blast', 'en'],
