@@ -69,7 +69,7 @@ test('a 6-cell count widens to 12 cells and keeps its counts', async () => {
 });
 
 describe("Android's back button", () => {
-  /** Returns a function that resolves to whether a listener, newest first, took the press. */
+  /** Returns the press. As on Android, it calls the newest listener first, until one returns true. */
   async function openCounterWithBackButton() {
     const addListener = jest.spyOn(BackHandler, 'addEventListener').mockClear();
     await openCounter();
@@ -85,10 +85,12 @@ describe("Android's back button", () => {
     expect(screen.getByText('Paused')).toBeOnTheScreen();
   });
 
-  test('a press on a paused count is left to the navigator', async () => {
+  test('a second press leaves the paused count', async () => {
     const pressBack = await openCounterWithBackButton();
     await pressBack();
 
-    expect(await pressBack()).toBe(false);
+    await pressBack();
+
+    expect(screen.queryByTestId('counter-total', { includeHiddenElements: true })).toBeNull();
   });
 });
